@@ -43,3 +43,5 @@ export { pm5Uuid } from './machines/pm5/driver.ts';
 export { Counter, METRES, SECONDS, STROKES } from './machines/counter.ts';
 export { TREND_S } from './recording/strokeLog.ts';
 export type { HeartSource } from './recording/heartTrack.ts';
+export { encodeLine } from './machines/kayakfirst/messages.ts';
+export { NEWTONS_PER_LBF } from './machines/pm5/records.ts';

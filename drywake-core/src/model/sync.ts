@@ -37,3 +37,11 @@ export function nextStamp(nowMs: number, previous?: string): string {
 export function tombstoneOf({ id, userId, updatedAt }: Synced, nowMs: number): Tombstone {
   return { id, userId, updatedAt: nextStamp(nowMs, updatedAt), deleted: true };
 }
+
+const STAMP_SLACK_MS = 5 * 60_000;
+
+/** A stamp from a clock that is far ahead would beat every later change, so the server sets it to now. */
+export function withSoundStamp<T extends Version>(item: T, nowMs: number): T {
+  const isFarAhead = Date.parse(item.updatedAt) > nowMs + STAMP_SLACK_MS;
+  return isFarAhead ? { ...item, updatedAt: nextStamp(nowMs) } : item;
+}

@@ -1,4 +1,4 @@
-import type { Race, RaceCourse } from '../model/race.ts';
+import { MAX_ENTRANTS, type Race, type RaceCourse } from '../model/race.ts';
 import type { Position } from '../model/stroke.ts';
 
 export const JOIN_CUTOFF_MS = 60_000;
@@ -11,18 +11,26 @@ const CLOCK_SLACK_MS = 2000;
 /** What a race's status follows from. All times are the server's. */
 export interface RaceTimes {
   startMs: number;
-  /** When anybody's distance last rose, or anybody last finished. */
-  lastMoveMs: number | null;
+  /** When anybody's distance last rose or anybody last finished, and zero if nobody has moved. */
+  lastMoveMs: number;
   allDone: boolean;
 }
 
 function endMs({ startMs, lastMoveMs, allDone }: RaceTimes): number {
-  return Math.max(startMs, lastMoveMs ?? startMs) + (allDone ? 0 : QUIET_END_MS);
+  return Math.max(startMs, lastMoveMs) + (allDone ? 0 : QUIET_END_MS);
 }
 
 export function raceStatus(times: RaceTimes, nowMs: number): Race['status'] {
   if (nowMs < times.startMs) return nowMs < times.startMs - LOBBY_MS ? 'scheduled' : 'lobby';
   return nowMs < endMs(times) ? 'live' : 'finished';
+}
+
+/** Why a new entrant cannot join, or null if they can. */
+export function joinFault({ startAt, entrants }: Race, nowMs: number): string | null {
+  if (Date.parse(startAt) - nowMs < JOIN_CUTOFF_MS) {
+    return 'Too late to join. Entries close a minute before the start';
+  }
+  return entrants.length >= MAX_ENTRANTS ? `This race is full, with ${MAX_ENTRANTS} entrants` : null;
 }
 
 export function lateResultPlaces(times: RaceTimes, nowMs: number): boolean {

@@ -14,7 +14,7 @@ export class VirtualClock implements Clock {
   /** Changing `wallAtZeroMs` is setting the phone's clock. */
   constructor(
     public wallAtZeroMs: number = Date.now(),
-    public offsetMin: number = -new Date().getTimezoneOffset(),
+    public offsetMin: number = 0 - new Date().getTimezoneOffset(),
   ) {}
 
   now(): number {

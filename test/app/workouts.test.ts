@@ -24,7 +24,7 @@ describe.each(['reference', 'pm5', 'ftms', 'kayakFirst'])('%s', (machine) => {
     phone.athlete.stop();
     await phone.advance(118_000);
     expect(phone.view).toMatchObject({ phase: 'running', step: { index: 1 } });
-    await phone.advance(2000);
+    await phone.advance(2001);
     expect(phone.view.step).toMatchObject({ index: 2, left: 100 });
     expect(phone.cues).toEqual(['beep', 'vibrate', 'beep', 'vibrate']);
     const steps = stepSegmentsOf((await follow(phone)).series);

@@ -6,6 +6,7 @@ import { SimulatedRadio } from 'dev/machines/simulatedRadio';
 import { METRICS } from 'drywake-core';
 import { type App, createApp } from 'drywake-mobile/createApp';
 import { visibleRows } from 'drywake-mobile/stores/rowStore';
+import { FakeServer } from './fakeServer.ts';
 import { MemoryStorage } from './memoryStorage.ts';
 
 export const MONDAY = Date.UTC(2027, 0, 4, 6);
@@ -39,6 +40,14 @@ export class Phone {
     phone.machine.wake();
     phone.athlete.stop();
     await phone.pair(phone.machine);
+    return phone;
+  }
+
+  /** The same, signed in to a fake server of its own. */
+  static async signedIn(email, machine, effort) {
+    const clock = new VirtualClock(MONDAY, 0);
+    const phone = await Phone.with(machine, effort, { clock, server: new FakeServer(clock) });
+    await phone.signIn(email);
     return phone;
   }
 

@@ -23,7 +23,8 @@ export class ReferenceKayak extends SimulatedErgometer {
     const { counters, effort } = this.athlete;
     // A late timer is not a stop.
     const idleMs = this.clock.now() - this.lastStrokeAtMs - stroke.strokeTimeMs;
-    if (idleMs > 1000) this.stoodMs += idleMs;
+    if (counters.strokes === 1) this.stoodMs = 0;
+    else if (idleMs > 1000) this.stoodMs += idleMs;
     this.lastStrokeAtMs = this.clock.now();
 
     const values: Record<string, unknown> = {

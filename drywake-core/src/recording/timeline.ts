@@ -58,7 +58,7 @@ export class Timeline {
     } else if (reading.type === 'progress' && reading.tMs === machineMs) {
       if (quietMs <= IDLE_BEAT_MS) this.standingMs += quietMs;
       this.deliver(reading, this.anchor.atMs);
-    } else if (machineMs === null || (this.standingMs > JITTER_MS && lagMs > JITTER_MS)) {
+    } else if (machineMs === null || (this.standingMs > JITTER_MS && Math.abs(lagMs) > JITTER_MS)) {
       this.place({ reading, phoneMs }, lagMs);
     } else if (this.followsPhone && lagMs > JITTER_MS && phoneMs - this.anchor.phoneMs > STOP_MS) {
       this.late = { arrivals: [{ reading, phoneMs }], lagMs, sinceMs: phoneMs };

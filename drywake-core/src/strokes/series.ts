@@ -4,7 +4,8 @@ import type { Chunk } from './bytes.ts';
 import { ChunkList, decodeChunk, ITEMS_PER_CHUNK } from './chunkList.ts';
 import { type Codec, curveCodec, heartRateCodec, pauseCodec, strokeCodec } from './codecs.ts';
 
-export const TRACKS = ['strokes', 'curves', 'heartRate', 'pauses'] as const;
+/** In the order of writing, so that a kill never leaves a stroke without its curve. */
+export const TRACKS = ['curves', 'heartRate', 'pauses', 'strokes'] as const;
 export type Track = (typeof TRACKS)[number];
 
 /** A session's body as the phone and the server store it. */

@@ -115,6 +115,6 @@ export class RaceService {
 
   private async handIn(code: string, owner: string, result: Position): Promise<void> {
     if (await this.channel?.send({ code, ...result })) return;
-    this.stores.sync.setState(({ lateResults }) => ({ lateResults: [...lateResults, { code, owner, ...result }] }));
+    this.stores.sync.setState(({ lateResults }) => ({ lateResults: [...lateResults.filter((each) => each.code !== code || each.owner !== owner), { code, owner, ...result }] }));
   }
 }

@@ -12,6 +12,7 @@ export interface ConsoleRecord {
   rateSpm: number;
   /** False until the console has been told to start. */
   started: boolean;
+  fieldCount: number;
 }
 
 /** Joins notifications into lines. A piece that begins like a record may be the middle of one. */
@@ -30,7 +31,8 @@ export class LineJoiner {
 }
 
 export function decodeConsoleRecord(line: string): ConsoleRecord | null {
-  const fields = line.split(';').slice(0, RECORD_FIELDS).map(Number);
+  const texts = line.split(';');
+  const fields = texts.slice(0, RECORD_FIELDS).map(Number);
   if (fields[0] !== 6 || fields.length < RECORD_FIELDS || !fields.every(Number.isFinite)) return null;
   return {
     strokeClockMs: fields[1]!,
@@ -39,6 +41,7 @@ export function decodeConsoleRecord(line: string): ConsoleRecord | null {
     speedMps: fields[11]!,
     rateSpm: fields[13]!,
     started: fields[23] !== 0,
+    fieldCount: texts.length,
   };
 }
 

@@ -12,22 +12,28 @@ const DRAG = 3.45;
 export class PaddleState {
   private readonly distance = new Counter(METRES);
   private readonly strokes: DerivedStrokes;
-  private last: { clockMs: number; arrivalMs: number } | null = null;
+  /** The latest stroke. One from before the first record may be of any age. */
+  private last: { clockMs: number; arrivalMs: number; tMs: number; heard: boolean } | null = null;
   private wasPaddling = false;
   private tMs = 0;
+  private rateSpm: number | null = null;
+  private fewestFields = Infinity;
 
   constructor(emit: (event: MachineEvent) => void) {
     this.strokes = new DerivedStrokes(emit);
   }
 
   accept(record: ConsoleRecord, arrivalMs: number): void {
-    const riseMs = this.clockRise(record.strokeClockMs, arrivalMs);
-    this.tMs += riseMs;
+    // There is no checksum. A record that is longer than the console's others has a piece too many.
+    this.fewestFields = Math.min(this.fewestFields, record.fieldCount);
+    if (record.fieldCount > this.fewestFields) return;
+
+    const riseMs = this.followClock(record, arrivalMs);
     const before = this.distance.total;
     this.distance.read(record.distanceM, arrivalMs + this.tMs);
 
     const speedMps = plausible('speedMps', record.speedMps);
-    const rateSpm = plausible('rateSpm', record.rateSpm);
+    const rateSpm = (this.rateSpm = plausible('rateSpm', record.rateSpm) ?? (record.paddling ? this.rateSpm : null));
     // After a stop the clock jumps over it, so only the metres tell how long the paddling took.
     const byDistanceMs = speedMps ? ((this.distance.total - before) / speedMps) * 1000 : 0;
     const paddledMs = this.wasPaddling && riseMs <= STOP_MS ? riseMs : Math.min(riseMs, byDistanceMs);
@@ -41,14 +47,20 @@ export class PaddleState {
     });
   }
 
-  /** A clock that jumps is garbled, and is ignored. One that stays there has been set anew. */
-  private clockRise(clockMs: number, arrivalMs: number): number {
-    this.last ??= { clockMs, arrivalMs };
-    const riseMs = clockMs - this.last.clockMs;
-    const waitedMs = arrivalMs - this.last.arrivalMs;
-    const sound = riseMs > 0 && riseMs <= waitedMs + SECONDS.slack * 1000;
-    if (riseMs === 0 || (!sound && waitedMs < STOP_MS / 2)) return 0;
-    this.last = { clockMs, arrivalMs };
-    return sound ? riseMs : waitedMs;
+  /**
+   * Moves time on, by arrivals while the console's clock stands, and gives that clock's rise.
+   * A clock that jumps is garbled, and is ignored. One that stays there has been set anew.
+   */
+  private followClock({ strokeClockMs: clockMs, paddling }: ConsoleRecord, arrivalMs: number): number {
+    const last = (this.last ??= { clockMs, arrivalMs, tMs: 0, heard: paddling });
+    const jumpMs = clockMs - last.clockMs;
+    const waitedMs = arrivalMs - last.arrivalMs;
+    const sound = jumpMs > 0 && jumpMs <= waitedMs + (last.heard ? SECONDS.slack * 1000 : 0);
+    const stands = jumpMs === 0 || (!sound && last.heard && waitedMs < STOP_MS / 2);
+    const passedMs = sound ? jumpMs : waitedMs;
+    this.tMs = Math.max(this.tMs, last.tMs + passedMs);
+    if (stands) return 0;
+    this.last = { clockMs, arrivalMs, tMs: this.tMs, heard: true };
+    return passedMs;
   }
 }

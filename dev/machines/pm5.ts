@@ -19,7 +19,11 @@ export class Pm5 extends SimulatedErgometer {
     this.athlete.onStroke = (stroke) => {
       const count = this.athlete.counters.strokes;
       this.sendStroke(stroke, count);
-      this.send(0x36, 15, [[stroke.powerW, 2], [0, 2], [count, 2]]);
+      this.send(0x36, 15, [
+        [stroke.powerW, 2],
+        [0, 2],
+        [count, 2],
+      ]);
       this.sendCurve(stroke.curveN);
       this.clock.after(stroke.strokeTimeMs - stroke.driveTimeMs, () => {
         if (this.athlete.counters.strokes === count) this.sendStroke(stroke, count);
@@ -30,8 +34,15 @@ export class Pm5 extends SimulatedErgometer {
   private sendStatus(): void {
     const { counters, effort, position } = this.athlete;
     this.send(0x31, 19, [[position.distanceM * 10, 3]]);
-    this.send(0x32, 17, [[effort.speedMps * 1000, 2], [effort.rateSpm, 1], [this.hrBpm, 1]]);
-    this.send(0x33, 20, [[0, 3], [Math.floor(counters.kcal), 2]]);
+    this.send(0x32, 17, [
+      [effort.speedMps * 1000, 2],
+      [effort.rateSpm, 1],
+      [this.hrBpm, 1],
+    ]);
+    this.send(0x33, 20, [
+      [0, 3],
+      [Math.floor(counters.kcal), 2],
+    ]);
   }
 
   private sendStroke({ strokeTimeMs, driveTimeMs, peakForceN }: Stroke, count: number): void {

@@ -21,7 +21,14 @@ export class Strap extends SimulatedDevice {
     every(this.clock, 1000, () => {
       if (this.silent) return;
       const bpm = this.bpm + this.waverBpm * Math.sin(this.clock.now() / 7000);
-      this.notify(HEART_RATE.measurement, frameOf([[FLAGS, 1], [bpm, 1], [(60 * 1024) / bpm, 2]]));
+      this.notify(
+        HEART_RATE.measurement,
+        frameOf([
+          [FLAGS, 1],
+          [bpm, 1],
+          [(60 * 1024) / bpm, 2],
+        ]),
+      );
     });
   }
 }

@@ -47,6 +47,7 @@ export function replay(notifications: Notification[]): Replayed {
       userId: null,
       utcOffsetMin: clock.utcOffsetMin(),
       weightKg: paddler.weightKg,
+      maxHr: DEFAULT_MAX_HR,
       machine: { name: device.identity.name, sport: paddler.sport, ...driver.traits },
       workout: null,
       opponent: null,
@@ -56,15 +57,28 @@ export function replay(notifications: Notification[]): Replayed {
   );
 
   const tiles: Replayed['tiles'] = [];
-  const context: MetricContext = { ...driver.traits, units: 'metric', maxHr: DEFAULT_MAX_HR, hasRests: false };
+  const context: MetricContext = {
+    ...driver.traits,
+    units: 'metric',
+    maxHr: DEFAULT_MAX_HR,
+    hasRests: false,
+  };
   function emit(event: MachineEvent): void {
     recording.accept(event);
     const { figures } = recording.view();
     if (figures.strokeCount === tiles.length) return;
-    tiles.push(Object.fromEntries(METRIC_KEYS.map((key) => [key, METRICS[key].text(figures, context)])));
+    tiles.push(
+      Object.fromEntries(METRIC_KEYS.map((key) => [key, METRICS[key].text(figures, context)])),
+    );
   }
 
-  const reader = driver.open({ clock, advertisedName: '', paddler: () => paddler, emit, onSetup() {} });
+  const reader = driver.open({
+    clock,
+    advertisedName: '',
+    paddler: () => paddler,
+    emit,
+    onSetup() {},
+  });
   // A capture holds no answers to our own set-up, so that may fail while its records are read.
   reader.attach(link).catch(() => undefined);
   link.subscribe(HEART_RATE.measurement, (bytes) =>
@@ -77,7 +91,8 @@ export function replay(notifications: Notification[]): Replayed {
   reader.detach();
   recording.finish();
 
-  const summary = recording.summary() ?? recording.ledger.summary(new Date(clock.wallAtZeroMs).toISOString());
+  const summary =
+    recording.summary() ?? recording.ledger.summary(new Date(clock.wallAtZeroMs).toISOString());
   const body = bodyOf(openSeries(recording.ledger.packed()));
   return { session: { ...summary, syncState: 'local', ...body }, tiles };
 }

@@ -1,6 +1,7 @@
 import { Client, DatabaseError, escapeIdentifier } from 'pg';
 
-export const DATABASE_URL = process.env.DATABASE_URL || 'postgres://postgres:postgres@127.0.0.1:5432/drywake';
+export const DATABASE_URL =
+  process.env.DATABASE_URL || 'postgres://postgres:postgres@127.0.0.1:5432/drywake';
 
 const NO_SUCH_DATABASE = '3D000';
 

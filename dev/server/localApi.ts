@@ -2,6 +2,13 @@ import type { Grant } from 'drywake-core';
 import type { Api } from 'drywake-mobile/types/api';
 import type { MailCatcher } from './mailCatcher.ts';
 
+/** Node's arguments for running the API from its source, in the repository's root. */
+export const FROM_SOURCE = [
+  '--import',
+  '@swc-node/register/esm-register',
+  'drywake-api/src/main.ts',
+];
+
 /** The settings of an API on loopback whose mail goes to the catcher. */
 export function localEnvironment(databaseUrl: string, mail: MailCatcher): Record<string, string> {
   return {
@@ -15,7 +22,11 @@ export function localEnvironment(databaseUrl: string, mail: MailCatcher): Record
 }
 
 /** Signs in the way a paddler does, reading the code from the catcher. */
-export async function signIn(api: Api, mail: Pick<MailCatcher, 'codeFor'>, email: string): Promise<Grant> {
+export async function signIn(
+  api: Api,
+  mail: Pick<MailCatcher, 'codeFor'>,
+  email: string,
+): Promise<Grant> {
   await api.requestCode({ email });
   return api.login({ email, code: mail.codeFor(email) });
 }

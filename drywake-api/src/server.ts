@@ -22,7 +22,10 @@ const CONTENT_POLICY = {
 /** The longest session takes this long to upload over the slowest network worth serving. */
 const REQUEST_TIMEOUT_MS = 3_600_000;
 
-export async function startServer(settings: Settings, clock: Clock = new Clock()): Promise<NestExpressApplication> {
+export async function startServer(
+  settings: Settings,
+  clock: Clock = new Clock(),
+): Promise<NestExpressApplication> {
   const app = await NestFactory.create<NestExpressApplication>(AppModule.using(settings, clock), {
     bodyParser: false,
     abortOnError: false,

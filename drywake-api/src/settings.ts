@@ -16,7 +16,12 @@ const settingsSchema = z.object({
   MAIL_FROM: z.string('is not set').includes('@', 'must hold an e-mail address'),
   AUTH_SECRET: z.string('is not set').min(16, 'must be at least 16 characters long'),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number('must be a number').int().min(0).max(65_535, 'must be 65535 at most').default(3000),
+  PORT: z.coerce
+    .number('must be a number')
+    .int()
+    .min(0)
+    .max(65_535, 'must be 65535 at most')
+    .default(3000),
   TRUST_PROXY: z.string().transform(toTrust).default(0),
   CORS_ORIGINS: z
     .string()
@@ -29,8 +34,13 @@ export const SETTINGS = Symbol('settings');
 
 /** A setting that is empty counts as not set. */
 export function readSettings(environment: Record<string, string | undefined>): Settings {
-  const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
+  const given = Object.entries(environment).map(([name, value]) => [
+    name,
+    value?.trim() || undefined,
+  ]);
   const { data, error } = settingsSchema.safeParse(Object.fromEntries(given));
   if (data) return data;
-  throw new Error(error.issues.map(({ path, message }) => `${String(path[0])} ${message}`).join('; '));
+  throw new Error(
+    error.issues.map(({ path, message }) => `${String(path[0])} ${message}`).join('; '),
+  );
 }

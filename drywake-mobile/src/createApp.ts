@@ -55,7 +55,13 @@ export function createApp(platform: Platform): App {
     new Replica(logbook, platform, stores.sync, auth),
   ]);
   const link = new LinkService(platform, stores);
-  const recorder = new RecorderService(platform, stores, link, new Journal(vault, shelf, clock), logbook);
+  const recorder = new RecorderService(
+    platform,
+    stores,
+    link,
+    new Journal(vault, shelf, clock),
+    logbook,
+  );
   const app: App = {
     platform,
     stores,
@@ -88,7 +94,10 @@ function followScene({ platform, stores: { live, race, scene } }: App): void {
   });
 }
 
-async function launch({ platform, stores, auth, link, recorder, sync }: App, vault: Vault): Promise<void> {
+async function launch(
+  { platform, stores, auth, link, recorder, sync }: App,
+  vault: Vault,
+): Promise<void> {
   platform.watchNetwork((online) => stores.status.setState({ online }));
   await Promise.all([
     vault.markFormat(),

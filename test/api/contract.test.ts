@@ -26,13 +26,22 @@ describe.each([
     await first.updateProfile({ weightKg: 72.5 });
     await first.logout();
     await refusal(first.profile(), 401);
-    expect(await second.profile()).toMatchObject({ userId: first.userId, weightKg: 72.5, units: 'metric' });
+    expect(await second.profile()).toMatchObject({
+      userId: first.userId,
+      weightKg: 72.5,
+      units: 'metric',
+    });
   });
 
   test('a session comes back exactly as it went up, under the token’s owner', async () => {
     const me = await paddler();
     const session = { ...sampleSession({ strokes: 250 }), userId: randomUUID() };
-    Object.assign(session.strokes[7], { side: 'none', powerW: null, driveTimeMs: null, forceCurve: [] });
+    Object.assign(session.strokes[7], {
+      side: 'none',
+      powerW: null,
+      driveTimeMs: null,
+      forceCurve: [],
+    });
     const summary = { ...splitSession(session).summary, userId: me.userId };
     expect(await me.pushSession(session)).toEqual(summary);
     expect(await me.pushSession(session)).toEqual(summary);
@@ -58,13 +67,18 @@ describe.each([
 
   test('a stamp far ahead is set back', async () => {
     const me = await paddler();
-    const stored = await me.pushWorkout({ ...workoutOf(work('time', 60)), updatedAt: '2099-01-01T00:00:00.000Z' });
+    const stored = await me.pushWorkout({
+      ...workoutOf(work('time', 60)),
+      updatedAt: '2099-01-01T00:00:00.000Z',
+    });
     expect(Date.parse(stored.updatedAt)).toBeLessThanOrEqual(await server.api.time());
   });
 
   test('a cursor brings only what changed since', async () => {
     const me = await paddler();
-    const workout = await me.pushWorkout(workoutOf(block(2, work('time', 60), block(3, rest('time', 10)))));
+    const workout = await me.pushWorkout(
+      workoutOf(block(2, work('time', 60), block(3, rest('time', 10)))),
+    );
     await me.pushWorkout(workoutOf(work('time', 60)));
     const { cursor } = await me.pullWorkouts();
     expect(await me.pullWorkouts(cursor)).toEqual({ items: [], cursor, more: false });
@@ -77,10 +91,16 @@ describe.each([
     const mine = await me.pushSession(sampleSession({ strokes: 5 }));
     const workout = await me.pushWorkout(workoutOf(work('time', 60)));
     await refusal(other.session(mine.id), 404);
-    expect([(await other.pullSessions()).items, (await other.pullWorkouts()).items]).toEqual([[], []]);
+    expect([(await other.pullSessions()).items, (await other.pullWorkouts()).items]).toEqual([
+      [],
+      [],
+    ]);
     await other.pushSession(tombstoneOf(mine, Date.now()));
     await other.pushWorkout(later(workout, { name: 'Theirs' }));
-    expect([(await me.pullSessions()).items, (await me.pullWorkouts()).items]).toEqual([[mine], [workout]]);
+    expect([(await me.pullSessions()).items, (await me.pullWorkouts()).items]).toEqual([
+      [mine],
+      [workout],
+    ]);
   });
 
   test('deletion revokes every token, and the address starts afresh', async () => {
@@ -95,10 +115,17 @@ describe.each([
   test('creating a race does not enter it, joining twice is harmless, and an unknown code is 404', async () => {
     const [host, guest] = [await paddler(), await paddler()];
     const startAt = new Date(Date.now() + 300_000).toISOString();
-    const race = await host.createRace({ title: 'Club 1k', kind: 'distance', value: 1000, startAt });
+    const race = await host.createRace({
+      title: 'Club 1k',
+      kind: 'distance',
+      value: 1000,
+      startAt,
+    });
     expect(race).toMatchObject({ status: 'lobby', entrants: [] });
     await guest.joinRace(race.code);
-    expect((await guest.joinRace(race.code)).entrants).toMatchObject([{ userId: guest.userId, place: null }]);
+    expect((await guest.joinRace(race.code)).entrants).toMatchObject([
+      { userId: guest.userId, place: null },
+    ]);
     expect(await guest.races()).toEqual([await host.race(race.code)]);
     await refusal(guest.race('ZZZZZZ'), 404);
   });

@@ -1,10 +1,12 @@
 import { spawnSync } from 'node:child_process';
+import { ROOT } from 'dev/scripts/expo';
 import { databaseNamed, query } from 'dev/server/databases';
+import { FROM_SOURCE } from 'dev/server/localApi';
 import { sampleSession } from 'dev/server/sampleSession';
 import { httpServer } from 'drywake-mobile/platform/httpServer';
 import { Client } from 'pg';
 import { expect, test, vi } from 'vitest';
-import { createBackend, FROM_SOURCE, ROOT } from '../support/backend.ts';
+import { createBackend } from '../support/backend.ts';
 import { Phone } from '../support/phone.ts';
 import { newAddress, setUpServer } from '../support/testServer.ts';
 
@@ -12,7 +14,11 @@ const server = setUpServer();
 
 test('a missing setting stops the server with one line', () => {
   const env = { ...server.backend.environment, AUTH_SECRET: '' };
-  const { status, stderr } = spawnSync(process.execPath, FROM_SOURCE, { cwd: ROOT, env, encoding: 'utf8' });
+  const { status, stderr } = spawnSync(process.execPath, FROM_SOURCE, {
+    cwd: ROOT,
+    env,
+    encoding: 'utf8',
+  });
   expect([status, stderr]).toEqual([1, 'Drywake cannot start: AUTH_SECRET is not set\n']);
 });
 
@@ -22,7 +28,9 @@ test('servers that start together on an empty database migrate it once', async (
   const applied = await empty.sql('select hash from drizzle.__drizzle_migrations');
   for (const each of servers) await each.close();
   await empty.close();
-  expect(applied).toEqual(await server.backend.sql('select hash from drizzle.__drizzle_migrations'));
+  expect(applied).toEqual(
+    await server.backend.sql('select hash from drizzle.__drizzle_migrations'),
+  );
 });
 
 test('a dead database gives 503 and logs no data, and the server recovers by itself', async () => {
@@ -31,9 +39,13 @@ test('a dead database gives 503 and logs no data, and the server recovers by its
   const admin = (sql) => query(databaseNamed('postgres'), sql);
   const log = vi.spyOn(process.stderr, 'write').mockReturnValue(true);
   await admin(`alter database ${name} allow_connections false`);
-  await admin(`select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = '${name}'`);
+  await admin(
+    `select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = '${name}'`,
+  );
   expect(await server.send('GET /health')).toMatchObject({ status: 503 });
-  expect(await me.send('POST /sessions', sampleSession({ strokes: 3 }))).toMatchObject({ status: 503 });
+  expect(await me.send('POST /sessions', sampleSession({ strokes: 3 }))).toMatchObject({
+    status: 503,
+  });
   const logged = log.mock.calls.join();
   log.mockRestore();
   expect(logged).toContain('"route":"POST /sessions","status":503');
@@ -46,7 +58,8 @@ test('a dead mail server gives 503, and uses up none of the address’s codes', 
   const email = newAddress();
   const log = vi.spyOn(process.stderr, 'write').mockReturnValue(true);
   server.backend.mail.refusing = true;
-  for (let tries = 0; tries < 9; tries++) expect(await server.send('POST /auth/code', { email })).toMatchObject({ status: 503 });
+  for (let tries = 0; tries < 9; tries++)
+    expect(await server.send('POST /auth/code', { email })).toMatchObject({ status: 503 });
   server.backend.mail.refusing = false;
   log.mockRestore();
   expect(await server.send('POST /auth/code', { email })).toEqual({ status: 204 });
@@ -55,7 +68,11 @@ test('a dead mail server gives 503, and uses up none of the address’s codes', 
 test('killing the server mid-upload loses nothing, and SIGTERM ends it cleanly', async () => {
   const { backend } = server;
   const doomed = await backend.spawn();
-  const phone = await Phone.with('reference', { rateSpm: 120 }, { server: { ...httpServer(doomed.url), codeFor: server.codeFor } });
+  const phone = await Phone.with(
+    'reference',
+    { rateSpm: 120 },
+    { server: { ...httpServer(doomed.url), codeFor: server.codeFor } },
+  );
   const email = newAddress();
   await phone.signIn(email);
   await phone.app.sync.refresh();
@@ -67,10 +84,18 @@ test('killing the server mid-upload loses nothing, and SIGTERM ends it cleanly',
   await locker.connect();
   await locker.query('begin; lock table sessions in share mode');
   await phone.setOnline(true);
-  await expect.poll(() => backend.sql("select 1 from pg_locks where not granted and relation = 'sessions'::regclass"), { timeout: 20_000 }).toHaveLength(1);
+  await expect
+    .poll(
+      () =>
+        backend.sql("select 1 from pg_locks where not granted and relation = 'sessions'::regclass"),
+      { timeout: 20_000 },
+    )
+    .toHaveLength(1);
   await doomed.kill();
   await locker.end();
-  await expect.poll(() => phone.rows()[0]).toMatchObject({ state: 'pending', reason: 'Could not reach the server' });
+  await expect
+    .poll(() => phone.rows()[0])
+    .toMatchObject({ state: 'pending', reason: 'Could not reach the server' });
 
   const revived = await backend.spawn({ PORT: new URL(doomed.url).port });
   await phone.app.sync.refresh();

@@ -23,7 +23,10 @@ test('on a shared phone one account never sees, uploads or attaches another’s 
   await phone.through(phone.app.sync.attach());
   const stored = (email) => [...phone.server.users.get(email).sessions.keys()];
   expect([stored(FIRST), stored(SECOND)]).toEqual([[synced.id], [ownerless.id]]);
-  expect(phone.server.users.get(SECOND).profile).toMatchObject({ displayName: 'Paddler', weightKg: 75 });
+  expect(phone.server.users.get(SECOND).profile).toMatchObject({
+    displayName: 'Paddler',
+    weightKg: 75,
+  });
 
   await phone.app.auth.signOut();
   await phone.signIn(FIRST);
@@ -34,7 +37,9 @@ test('a reply to an earlier token is ignored', async () => {
   const phone = await Phone.signedIn(FIRST);
   let answer;
   phone.server.network = (name, serve) =>
-    name === 'profile' && !answer ? new Promise((_, reject) => (answer = () => reject(new ApiError(name, 401)))) : serve();
+    name === 'profile' && !answer
+      ? new Promise((_, reject) => (answer = () => reject(new ApiError(name, 401))))
+      : serve();
   phone.app.sync.wake();
   await phone.advance(0);
   await phone.app.auth.signOut();
@@ -52,12 +57,18 @@ test('no network at launch is not a sign-out, and weight set signed out follows 
   phone.online = false;
   await phone.relaunch();
   const { profile } = phone.server.users.get(FIRST);
-  expect(profile).toMatchObject({ userId: phone.state('status').userId, weightKg: 68, units: 'imperial' });
+  expect(profile).toMatchObject({
+    userId: phone.state('status').userId,
+    weightKg: 68,
+    units: 'imperial',
+  });
 });
 
 test('without a server, sign-in says so', async () => {
   const phone = await Phone.launch();
-  await expect(phone.app.auth.requestCode({ email: FIRST })).rejects.toThrow('No server is configured');
+  await expect(phone.app.auth.requestCode({ email: FIRST })).rejects.toThrow(
+    'No server is configured',
+  );
 });
 
 test.each([
@@ -87,6 +98,8 @@ test.each([
   await phone.through(phone.app.deletion.settleCopies(choice));
   expect(phone.rows()).toMatchObject(rows);
   const entries = [...phone.storage.values];
-  expect(entries.filter(([, value]) => value.includes(userId)).map(([key]) => key)).toEqual(['account']);
+  expect(entries.filter(([, value]) => value.includes(userId)).map(([key]) => key)).toEqual([
+    'account',
+  ]);
   expect(entries.some(([key]) => key.startsWith('series/'))).toBe(choice === 'keep');
 });

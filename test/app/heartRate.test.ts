@@ -68,5 +68,9 @@ test('a strap can be paired mid-session', async () => {
   await phone.pair(phone.boathouse.strap);
   await phone.advance(10_000);
   const { summary, series } = await phone.finish();
-  expect([series.strokes[0].hrBpm, series.strokes.at(-1).hrBpm, summary.avgHr]).toEqual([null, 142, 142]);
+  expect([series.strokes[0].hrBpm, series.strokes.at(-1).hrBpm, summary.avgHr]).toEqual([
+    null,
+    142,
+    142,
+  ]);
 });

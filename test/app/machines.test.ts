@@ -15,8 +15,13 @@ describe.each(MACHINES)('$name', ({ name, rateSpm, metres, seconds }) => {
   const afloat = () => Phone.with(name, { speedMps: 3, rateSpm });
 
   function expectTotals({ summary, series }, distanceM, slack = 1) {
-    expect(Math.abs(summary.distanceM - distanceM), `${summary.distanceM} m`).toBeLessThanOrEqual(metres * slack);
-    expect(Math.abs(summary.durationS - distanceM / 3), `${summary.durationS} s`).toBeLessThanOrEqual(seconds * slack);
+    expect(Math.abs(summary.distanceM - distanceM), `${summary.distanceM} m`).toBeLessThanOrEqual(
+      metres * slack,
+    );
+    expect(
+      Math.abs(summary.durationS - distanceM / 3),
+      `${summary.durationS} s`,
+    ).toBeLessThanOrEqual(seconds * slack);
     expect(sessionSchema.safeParse({ ...summary, ...bodyOf(series) }).error).toBeUndefined();
   }
 
@@ -30,7 +35,9 @@ describe.each(MACHINES)('$name', ({ name, rateSpm, metres, seconds }) => {
     expectTotals(finished, 600);
     expect(finished.summary.strokeCount).toBe(phone.athlete.counters.strokes);
     expect(finished.summary.powerEstimated).toBe(name === 'kayakFirst');
-    expect(finished.summary.balanceLeftPct).toEqual(name === 'reference' ? expect.closeTo(52, 1) : null);
+    expect(finished.summary.balanceLeftPct).toEqual(
+      name === 'reference' ? expect.closeTo(52, 1) : null,
+    );
     expect(finished.series.curveAt(3).length > 0).toBe(name === 'reference' || name === 'pm5');
   });
 
@@ -85,7 +92,9 @@ describe.each(MACHINES)('$name', ({ name, rateSpm, metres, seconds }) => {
     await phone.advance(4900);
     expect(phone.view.phase).toBe('running');
     await phone.advance(1200);
-    expect(['power', 'pace', 'strokeRate', 'speed'].map((metric) => phone.tile(metric))).toEqual(Array(4).fill('—'));
+    expect(['power', 'pace', 'strokeRate', 'speed'].map((metric) => phone.tile(metric))).toEqual(
+      Array(4).fill('—'),
+    );
     await phone.advance(300_000);
     expect(phone.view.phase).toBe('autoPaused');
     expect(phone.tile('distance')).toBe('180');
@@ -176,7 +185,10 @@ test('the machine’s own calories are used, and the formula where it sends none
   const kayak = await Phone.with('reference', { rateSpm: 120 });
   kayak.app.profile.update({ weightKg: 90 });
   const joules = 3.45 * 3 ** 3 * 120;
-  expect((await kayak.record(120_000)).kcal).toBeCloseTo(joules / 4184 / 0.25 + (0.3 * 2 * 90) / 75, 1);
+  expect((await kayak.record(120_000)).kcal).toBeCloseTo(
+    joules / 4184 / 0.25 + (0.3 * 2 * 90) / 75,
+    1,
+  );
 });
 
 test('the clock moves between strokes, and not before the first', async () => {
@@ -187,14 +199,17 @@ test('the clock moves between strokes, and not before the first', async () => {
   phone.athlete.start();
   await phone.advance(4000);
   const shown = [];
-  for (let second = 0; second < 3; second++, await phone.advance(1000)) shown.push(phone.tile('time'));
+  for (let second = 0; second < 3; second++, await phone.advance(1000))
+    shown.push(phone.tile('time'));
   expect(shown).toEqual(['0:04', '0:05', '0:06']);
 });
 
 describe('the link', () => {
   test('club room: of six machines with one name, only the chosen one reconnects', async () => {
     const phone = await Phone.launch();
-    const room = [1, 2, 3, 4, 5, 6].map((n) => new FtmsKayak(phone.clock, { id: `${n}`, name: 'KP', rssi: -40 - n }));
+    const room = [1, 2, 3, 4, 5, 6].map(
+      (n) => new FtmsKayak(phone.clock, { id: `${n}`, name: 'KP', rssi: -40 - n }),
+    );
     phone.radio.devices.push(...room);
     await phone.pair(room[3]);
     room[3].setInRange(false);

@@ -6,7 +6,9 @@ async function inLobby(machine, course = { kind: 'distance', value: 300 }) {
   const phone = await Phone.signedIn('a@drywake.test', machine, { speedMps: 3 });
   phone.skewMs = 420_000;
   const startAt = new Date(phone.clock.wall() + 100_000).toISOString();
-  const { code } = await phone.app.auth.call((api) => api.createRace({ title: 'Heat', startAt, ...course }));
+  const { code } = await phone.app.auth.call((api) =>
+    api.createRace({ title: 'Heat', startAt, ...course }),
+  );
   await phone.app.race.join(code);
   return { phone, socket: phone.server.socket, race: phone.state('race').race };
 }
@@ -44,7 +46,10 @@ describe.each([
       await phone.advance(21_000);
     }
     expect(phone.state('scene')).toBe('results');
-    expect(socket.progress.at(-1)).toMatchObject({ tMs: 100_000, distanceM: expect.closeTo(180, -0.7) });
+    expect(socket.progress.at(-1)).toMatchObject({
+      tMs: 100_000,
+      distanceM: expect.closeTo(180, -0.7),
+    });
   });
 });
 
@@ -53,10 +58,22 @@ test('the gap is to the boat just ahead, and the session is saved with its race'
   await phone.advance(100_000);
   phone.athlete.start();
   await phone.advance(49_500);
-  const rival = (displayName, speedMps) => ({ userId: displayName, displayName, tMs: 49_000, distanceM: 49 * speedMps });
-  phone.server.emitState({ ...race, entrants: [rival('Far', 4), rival('Near', 3.2), ...race.entrants, rival('Behind', 2)] });
+  const rival = (displayName, speedMps) => ({
+    userId: displayName,
+    displayName,
+    tMs: 49_000,
+    distanceM: 49 * speedMps,
+  });
+  phone.server.emitState({
+    ...race,
+    entrants: [rival('Far', 4), rival('Near', 3.2), ...race.entrants, rival('Behind', 2)],
+  });
   await phone.advance(600);
-  expect(phone.state('race').standing).toMatchObject({ rival: 'Near', place: 3, gap: { metres: expect.closeTo(-10, 0) } });
+  expect(phone.state('race').standing).toMatchObject({
+    rival: 'Near',
+    place: 3,
+    gap: { metres: expect.closeTo(-10, 0) },
+  });
   await phone.until(() => phone.state('scene') === 'results');
   phone.app.race.leave();
   expect(phone.state('scene')).toBe('summary');
@@ -87,7 +104,10 @@ test('a kill mid-race resumes on the race’s clock', async () => {
   phone.app.recorder.resume();
   phone.athlete.start();
   await phone.until(() => phone.state('scene') === 'results');
-  expect(socket.progress.at(-1)).toMatchObject({ distanceM: 300, tMs: expect.closeTo(111_000, -3.5) });
+  expect(socket.progress.at(-1)).toMatchObject({
+    distanceM: 300,
+    tMs: expect.closeTo(111_000, -3.5),
+  });
 });
 
 test('leaving the lobby leaves no session behind', async () => {
@@ -95,5 +115,9 @@ test('leaving the lobby leaves no session behind', async () => {
   await phone.advance(95_000);
   phone.app.race.leave();
   await phone.advance(10_000);
-  expect([phone.state('scene'), phone.state('live').stage, phone.awake]).toEqual(['home', 'idle', false]);
+  expect([phone.state('scene'), phone.state('live').stage, phone.awake]).toEqual([
+    'home',
+    'idle',
+    false,
+  ]);
 });

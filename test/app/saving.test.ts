@@ -36,7 +36,9 @@ test('killed at every write of a session, the app always recovers it', async () 
       if (phone.view) counted = phone.app.recorder.position;
       kills.push({ counted, values: new Map(phone.storage.values) });
     };
-    await phone.start(inWorkout ? { workout: workoutOf(block(9, work('distance', 60), rest('time', 10))) } : {});
+    await phone.start(
+      inWorkout ? { workout: workoutOf(block(9, work('distance', 60), rest('time', 10))) } : {},
+    );
     await phone.advance(stopAtMs);
     phone.athlete.stop();
     await phone.advance(8000);
@@ -53,7 +55,9 @@ test('killed at every write of a session, the app always recovers it', async () 
       const rows = revived.rows();
       expect(revived.faults).toEqual([]);
       expect(rows.length).toBeLessThanOrEqual(1);
-      expect(rows[0]?.item.distanceM ?? 0).toBeGreaterThanOrEqual(counted.distanceM - 2 * phone.athlete.effort.speedMps);
+      expect(rows[0]?.item.distanceM ?? 0).toBeGreaterThanOrEqual(
+        counted.distanceM - 2 * phone.athlete.effort.speedMps,
+      );
       if (rows.length === 0) continue;
       const { strokes } = bodyOf((await revived.app.logbook.load(summary.id)).series);
       expect(JSON.stringify(strokes)).toBe(JSON.stringify(whole.slice(0, strokes.length)));
@@ -70,7 +74,11 @@ test('an unsaved Summary comes back with its note', async () => {
   phone.app.recorder.setNote('Felt strong');
   await phone.advance(1000);
   await phone.relaunch(3_600_000);
-  expect(phone.state('live')).toMatchObject({ stage: 'summary', note: 'Felt strong', finished: { summary } });
+  expect(phone.state('live')).toMatchObject({
+    stage: 'summary',
+    note: 'Felt strong',
+    finished: { summary },
+  });
 });
 
 test('save does all the work: 20,000 strokes and three taps give one whole session', async () => {
@@ -90,7 +98,9 @@ test('long history: 2,000 sessions open without reading any strokes', async () =
   await phone.record(10_000);
   const [row] = phone.rows();
   const copies = Array.from({ length: 1999 }, () => crypto.randomUUID());
-  await phone.app.logbook.collection.change(() => copies.map((id) => [id, { ...row, slot: id, item: { ...row.item, id } }]));
+  await phone.app.logbook.collection.change(() =>
+    copies.map((id) => [id, { ...row, slot: id, item: { ...row.item, id } }]),
+  );
   phone.storage.keysRead = [];
   await phone.relaunch();
   expect(phone.rows()).toHaveLength(2000);
@@ -106,7 +116,10 @@ test('a full disk is shown, and loses nothing', async () => {
   await phone.advance(190_000);
   const { summary } = await phone.finish();
   await expect(phone.app.recorder.save()).rejects.toThrow('Free some space');
-  expect([phone.state('status').storageFailing, phone.state('live').stage]).toEqual([true, 'summary']);
+  expect([phone.state('status').storageFailing, phone.state('live').stage]).toEqual([
+    true,
+    'summary',
+  ]);
 
   phone.storage.full = false;
   await phone.advance(5000);
@@ -117,21 +130,30 @@ test('a full disk is shown, and loses nothing', async () => {
   expect(phone.state('layouts').all[0].tiles[0]).toBe('balance');
 });
 
-test.each(['garbled', 'unreadable'])('a %s value costs that value only, and is reported', async (how) => {
-  const phone = await Phone.with('reference', { rateSpm: 120 });
-  const [first, second] = [await phone.record(150_000), await phone.record(10_000)];
-  const damaged = ['sessions', 'layouts', `sessions/${second.id}`, `series/${first.id}/strokes/1`, `series/${first.id}/counts`];
-  for (const key of damaged) {
-    if (how === 'garbled') phone.storage.values.set(key, '{"oops');
-    else phone.storage.unreadable.add(key);
-  }
-  await phone.relaunch();
-  expect(phone.rows().map(({ item }) => item.id)).toEqual([first.id]);
-  const { series } = await phone.app.logbook.load(first.id);
-  expect([series.strokes.length, series.strokes[100].seq]).toEqual([200, 201]);
-  expect(phone.faults).toEqual([{ code: 'storage-damaged' }]);
-  expect(phone.state('status').foundDamage).toBe(true);
-});
+test.each(['garbled', 'unreadable'])(
+  'a %s value costs that value only, and is reported',
+  async (how) => {
+    const phone = await Phone.with('reference', { rateSpm: 120 });
+    const [first, second] = [await phone.record(150_000), await phone.record(10_000)];
+    const damaged = [
+      'sessions',
+      'layouts',
+      `sessions/${second.id}`,
+      `series/${first.id}/strokes/1`,
+      `series/${first.id}/counts`,
+    ];
+    for (const key of damaged) {
+      if (how === 'garbled') phone.storage.values.set(key, '{"oops');
+      else phone.storage.unreadable.add(key);
+    }
+    await phone.relaunch();
+    expect(phone.rows().map(({ item }) => item.id)).toEqual([first.id]);
+    const { series } = await phone.app.logbook.load(first.id);
+    expect([series.strokes.length, series.strokes[100].seq]).toEqual([200, 201]);
+    expect(phone.faults).toEqual([{ code: 'storage-damaged' }]);
+    expect(phone.state('status').foundDamage).toBe(true);
+  },
+);
 
 test('Discard, Delete and a session without strokes leave nothing behind', async () => {
   const phone = await Phone.with();
@@ -153,7 +175,11 @@ test('the phone is kept awake while recording, and recording goes on if it canno
   await phone.finish();
   expect(phone.awake).toBe(false);
 
-  const refused = await Phone.with('reference', { rateSpm: 120 }, { overrides: { stayAwake: () => Promise.reject(new Error('Not allowed')) } });
+  const refused = await Phone.with(
+    'reference',
+    { rateSpm: 120 },
+    { overrides: { stayAwake: () => Promise.reject(new Error('Not allowed')) } },
+  );
   expect((await refused.record(10_000)).distanceM).toBe(30);
   expect(refused.faults[0]).toEqual({ code: 'stay-awake-failed' });
 });

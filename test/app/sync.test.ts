@@ -21,7 +21,8 @@ async function phones(count) {
   return [server, ...all];
 }
 
-const failing = (route, status) => (name, serve) => (name === route ? Promise.reject(new ApiError(name, status)) : serve());
+const failing = (route, status) => (name, serve) =>
+  name === route ? Promise.reject(new ApiError(name, status)) : serve();
 const uploads = (server) => server.calls.filter(({ name }) => name === 'pushSession');
 
 test('nothing is tried offline, and going online uploads at once', async () => {
@@ -34,19 +35,24 @@ test('nothing is tried offline, and going online uploads at once', async () => {
   expect(phone.rows()[0]).toMatchObject({ state: 'synced', failures: 0 });
 });
 
-test.each([503, 408, null])('status %s backs off at 1, 5, 30 and 60 minutes, fails after 10, and can be retried', async (status) => {
-  const [server, phone] = await phones(1);
-  server.network = failing('pushSession', status);
-  const { id } = await phone.record(10_000);
-  await phone.advance(24 * 60 * MINUTE);
-  const times = uploads(server).map(({ atMs }) => atMs);
-  expect(times.slice(1).map((ms, index) => (ms - times[index]) / MINUTE)).toEqual([1, 5, 30, 60, 60, 60, 60, 60, 60]);
-  expect(phone.rows()[0].state).toBe('failed');
-  expect(phone.faults).toEqual([{ code: 'upload-failed', route: 'pushSession', status }]);
-  server.network = failing();
-  await phone.through(phone.app.logbook.retry(id));
-  expect(phone.rows()[0].state).toBe('synced');
-});
+test.each([503, 408, null])(
+  'status %s backs off at 1, 5, 30 and 60 minutes, fails after 10, and can be retried',
+  async (status) => {
+    const [server, phone] = await phones(1);
+    server.network = failing('pushSession', status);
+    const { id } = await phone.record(10_000);
+    await phone.advance(24 * 60 * MINUTE);
+    const times = uploads(server).map(({ atMs }) => atMs);
+    expect(times.slice(1).map((ms, index) => (ms - times[index]) / MINUTE)).toEqual([
+      1, 5, 30, 60, 60, 60, 60, 60, 60,
+    ]);
+    expect(phone.rows()[0].state).toBe('failed');
+    expect(phone.faults).toEqual([{ code: 'upload-failed', route: 'pushSession', status }]);
+    server.network = failing();
+    await phone.through(phone.app.logbook.retry(id));
+    expect(phone.rows()[0].state).toBe('synced');
+  },
+);
 
 test('failures in the first half minute online are retried quickly and not counted', async () => {
   const [server, phone] = await phones(1);
@@ -68,7 +74,10 @@ test('a 4xx fails at once with its reason, and a 401 signs out and leaves the se
   server.network = failing();
   server.tokens.clear();
   await phone.record(10_000);
-  expect(phone.rows()).toMatchObject([{ state: 'failed', reason: 'The server answered with error 413' }, { state: 'pending', failures: 0 }]);
+  expect(phone.rows()).toMatchObject([
+    { state: 'failed', reason: 'The server answered with error 413' },
+    { state: 'pending', failures: 0 },
+  ]);
   expect([phone.state('status').userId, phone.secret]).toEqual([null, null]);
   await phone.signIn('a@drywake.test');
   expect(phone.rows()[1].state).toBe('synced');
@@ -83,7 +92,8 @@ test('a reply that does not echo the id is not a success', async () => {
 
 test('lost reply: a retry and a refresh that overlap leave one session', async () => {
   const [server, phone] = await phones(1);
-  server.network = (name, serve) => serve().then((reply) => failing('pushSession', null)(name, () => reply));
+  server.network = (name, serve) =>
+    serve().then((reply) => failing('pushSession', null)(name, () => reply));
   await phone.record(10_000);
   server.network = failing();
   await Promise.all([phone.app.sync.refresh(), phone.app.sync.refresh(), phone.advance(MINUTE)]);
@@ -112,11 +122,15 @@ test('a second device gets the summary, then every stroke when it opens it, and 
   await london.app.sync.refresh();
   expect(formatStart(london.rows()[0].item, 'dddd HH:mm')).toBe('Monday 06:00');
   await london.setOnline(false);
-  await expect(london.app.logbook.load(id)).rejects.toThrow('not on this phone yet. Sign in and go online');
+  await expect(london.app.logbook.load(id)).rejects.toThrow(
+    'not on this phone yet. Sign in and go online',
+  );
   await london.setOnline(true);
   await london.app.logbook.load(id);
   await london.setOnline(false);
-  expect(bodyOf((await london.app.logbook.load(id)).series)).toEqual(bodyOf((await sydney.app.logbook.load(id)).series));
+  expect(bodyOf((await london.app.logbook.load(id)).series)).toEqual(
+    bodyOf((await sydney.app.logbook.load(id)).series),
+  );
 });
 
 test('a phone whose clock is a day behind still wins with the later edit', async () => {
@@ -132,54 +146,86 @@ test('a phone whose clock is a day behind still wins with the later edit', async
 });
 
 test('three devices with skewed clocks, lost replies, edits, deletes and restarts converge', async () => {
-  const deeds = ['record', 'workout', 'edit', 'edit', 'rename', 'delete', 'drop', 'refresh', 'refresh', 'restart', 'network'];
-  const script = fc.array(fc.tuple(fc.nat(2), fc.constantFrom(...deeds), fc.nat(9), fc.nat(900)), { minLength: 30, maxLength: 50 });
-  const skews = fc.array(fc.integer({ min: -2000, max: 2000 }), { minLength: 3, maxLength: 3 });
-  const property = fc.asyncProperty(script, skews, fc.infiniteStream(fc.noBias(fc.nat(9))), async (steps, skewMinutes, luck) => {
-    const [server, ...devices] = await phones(3);
-    devices.forEach((device, index) => (device.skewMs = skewMinutes[index] * MINUTE));
-    const hop = (name) =>
-      new Promise((arrive, lose) => {
-        const roll = luck.next().value;
-        server.clock.after(roll * 60, () => (roll === 9 ? lose(new ApiError(name, null)) : arrive()));
-      });
-    server.network = (name, serve) => hop(name).then(serve).finally(() => hop(name));
-    const [strokesById, deleted] = [new Map(), new Set()];
-
-    for (const [who, deed, which, waitMs] of steps) {
-      const device = devices[who];
-      const { logbook, workouts, sync } = device.app;
-      const pick = (kind) => device.rows(kind)[which % device.rows(kind).length]?.item.id;
-      if (deed === 'record') await device.record(3000).then(({ id, strokeCount }) => strokesById.set(id, strokeCount));
-      if (deed === 'workout') await workouts.save(null, { name: 'New', items: [work('time', 60)] });
-      if (deed === 'edit') await logbook.edit(pick(), { note: `${who} ${waitMs}` });
-      if (deed === 'rename') await workouts.edit(pick('workouts'), { name: `${who} ${waitMs}` });
-      if (deed === 'delete') await logbook.remove(deleted.add(pick()) && pick());
-      if (deed === 'drop') await workouts.remove(pick('workouts'));
-      if (deed === 'refresh') sync.wake();
-      if (deed === 'restart') await device.relaunch();
-      if (deed === 'network') await device.setOnline(!device.online);
-      await device.advance(waitMs);
-    }
-
-    server.network = failing();
-    await devices[0].advance(MINUTE);
-    for (const device of [...devices, ...devices]) {
-      await device.setOnline(true);
-      await device.through(device.app.sync.refresh());
-    }
-    const user = server.users.get('a@drywake.test');
-    const byId = (rows) => Object.fromEntries(rows.filter(({ item }) => !item.deleted).map(({ item }) => [item.id, item]));
-    for (const device of devices) {
-      for (const kind of ['sessions', 'workouts']) {
-        expect(byId(device.state(kind).rows)).toEqual(byId([...user[kind].values()]));
-        expect(device.state(kind).rows.map(({ state }) => state)).toEqual(Object.keys(byId(device.rows(kind))).fill('synced'));
-      }
-    }
-    for (const [id, strokes] of strokesById) {
-      const kept = user.sessions.get(id)?.body?.strokes.length;
-      expect(deleted.has(id) ? [strokes, undefined] : [strokes]).toContain(kept);
-    }
+  const deeds = [
+    'record',
+    'workout',
+    'edit',
+    'edit',
+    'rename',
+    'delete',
+    'drop',
+    'refresh',
+    'refresh',
+    'restart',
+    'network',
+  ];
+  const script = fc.array(fc.tuple(fc.nat(2), fc.constantFrom(...deeds), fc.nat(9), fc.nat(900)), {
+    minLength: 30,
+    maxLength: 50,
   });
+  const skews = fc.array(fc.integer({ min: -2000, max: 2000 }), { minLength: 3, maxLength: 3 });
+  const property = fc.asyncProperty(
+    script,
+    skews,
+    fc.infiniteStream(fc.noBias(fc.nat(9))),
+    async (steps, skewMinutes, luck) => {
+      const [server, ...devices] = await phones(3);
+      devices.forEach((device, index) => (device.skewMs = skewMinutes[index] * MINUTE));
+      const hop = (name) =>
+        new Promise((arrive, lose) => {
+          const roll = luck.next().value;
+          server.clock.after(roll * 60, () =>
+            roll === 9 ? lose(new ApiError(name, null)) : arrive(),
+          );
+        });
+      server.network = (name, serve) =>
+        hop(name)
+          .then(serve)
+          .finally(() => hop(name));
+      const [strokesById, deleted] = [new Map(), new Set()];
+
+      for (const [who, deed, which, waitMs] of steps) {
+        const device = devices[who];
+        const { logbook, workouts, sync } = device.app;
+        const pick = (kind) => device.rows(kind)[which % device.rows(kind).length]?.item.id;
+        if (deed === 'record')
+          await device.record(3000).then(({ id, strokeCount }) => strokesById.set(id, strokeCount));
+        if (deed === 'workout')
+          await workouts.save(null, { name: 'New', items: [work('time', 60)] });
+        if (deed === 'edit') await logbook.edit(pick(), { note: `${who} ${waitMs}` });
+        if (deed === 'rename') await workouts.edit(pick('workouts'), { name: `${who} ${waitMs}` });
+        if (deed === 'delete') await logbook.remove(deleted.add(pick()) && pick());
+        if (deed === 'drop') await workouts.remove(pick('workouts'));
+        if (deed === 'refresh') sync.wake();
+        if (deed === 'restart') await device.relaunch();
+        if (deed === 'network') await device.setOnline(!device.online);
+        await device.advance(waitMs);
+      }
+
+      server.network = failing();
+      await devices[0].advance(MINUTE);
+      for (const device of [...devices, ...devices]) {
+        await device.setOnline(true);
+        await device.through(device.app.sync.refresh());
+      }
+      const user = server.users.get('a@drywake.test');
+      const byId = (rows) =>
+        Object.fromEntries(
+          rows.filter(({ item }) => !item.deleted).map(({ item }) => [item.id, item]),
+        );
+      for (const device of devices) {
+        for (const kind of ['sessions', 'workouts']) {
+          expect(byId(device.state(kind).rows)).toEqual(byId([...user[kind].values()]));
+          expect(device.state(kind).rows.map(({ state }) => state)).toEqual(
+            Object.keys(byId(device.rows(kind))).fill('synced'),
+          );
+        }
+      }
+      for (const [id, strokes] of strokesById) {
+        const kept = user.sessions.get(id)?.body?.strokes.length;
+        expect(deleted.has(id) ? [strokes, undefined] : [strokes]).toContain(kept);
+      }
+    },
+  );
   await fc.assert(property, { seed: 3, numRuns: 60, endOnFailure: true });
 });

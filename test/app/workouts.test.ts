@@ -3,8 +3,11 @@ import { describe, expect, test } from 'vitest';
 import { Phone } from '../support/phone.ts';
 import { block, rest, work, workoutOf } from '../support/workouts.ts';
 
-const opponent = (fields) => ({ opponent: { value: null, ghostSessionId: null, label: '', asPartner: false, ...fields } });
-const untilSummary = (phone) => phone.until(() => phone.state('live').finished).then(() => phone.state('live').finished);
+const opponent = (fields) => ({
+  opponent: { value: null, ghostSessionId: null, label: '', asPartner: false, ...fields },
+});
+const untilSummary = (phone) =>
+  phone.until(() => phone.state('live').finished).then(() => phone.state('live').finished);
 
 /** Paddles through the work steps and sits through the rests. */
 async function follow(phone) {
@@ -19,7 +22,9 @@ async function follow(phone) {
 describe.each(['reference', 'pm5', 'ftms', 'kayakFirst'])('%s', (machine) => {
   test('rest: after sitting through 2:00 the next step begins, with its beep and vibration', async () => {
     const phone = await Phone.with(machine);
-    await phone.start({ workout: workoutOf(work('distance', 100), rest('time', 120), work('distance', 100)) });
+    await phone.start({
+      workout: workoutOf(work('distance', 100), rest('time', 120), work('distance', 100)),
+    });
     await phone.until(() => phone.view.step.index === 1);
     phone.athlete.stop();
     await phone.advance(118_000);
@@ -28,7 +33,9 @@ describe.each(['reference', 'pm5', 'ftms', 'kayakFirst'])('%s', (machine) => {
     expect(phone.view.step).toMatchObject({ index: 2, left: 100 });
     expect(phone.cues).toEqual(['beep', 'vibrate', 'beep', 'vibrate']);
     const steps = stepSegmentsOf((await follow(phone)).series);
-    expect([steps[0].distanceM, steps[1].durationMs, steps[2].distanceM]).toEqual([100, 120_000, 100]);
+    expect([steps[0].distanceM, steps[1].durationMs, steps[2].distanceM]).toEqual([
+      100, 120_000, 100,
+    ]);
   });
 
   test('rest in the average: 8 × 500 m in 2:00 has a work pace of 2:00', async () => {
@@ -40,7 +47,9 @@ describe.each(['reference', 'pm5', 'ftms', 'kayakFirst'])('%s', (machine) => {
     expect(Math.abs(summary.workPaceS500 - 120)).toBeLessThan(summary.wholeMetres ? 1 : 0.11);
     expect(summary.avgPaceS500).toBeGreaterThan(235);
     const splits = splitsOf(summary, series);
-    expect(splits.reduce((ms, split) => ms + split.durationMs, 0)).toBe(Math.round(summary.durationS * 1000));
+    expect(splits.reduce((ms, split) => ms + split.durationMs, 0)).toBe(
+      Math.round(summary.durationS * 1000),
+    );
   });
 
   test('pause taken for rest: after a stop at 250 m the same step goes on', async () => {
@@ -73,7 +82,9 @@ test('50 × 50 m at 30 strokes a minute comes to 2,500 m', async () => {
 
 test('steps can count strokes, and can be skipped', async () => {
   const phone = await Phone.with();
-  await phone.start({ workout: workoutOf(work('strokes', 10), work('time', 600), work('strokes', 5)) });
+  await phone.start({
+    workout: workoutOf(work('strokes', 10), work('time', 600), work('strokes', 5)),
+  });
   await phone.advance(20_000);
   phone.app.recorder.skipStep();
   const steps = stepSegmentsOf((await untilSummary(phone)).series);
@@ -83,7 +94,10 @@ test('steps can count strokes, and can be skipped', async () => {
 test('a workout resumes at the right place after a kill, in work and in rest', async () => {
   const phone = await Phone.with('reference', { rateSpm: 120 });
   await phone.start({ workout: workoutOf(block(2, work('distance', 300), rest('time', 60))) });
-  for (const [ms, index] of [[50_000, 0], [70_000, 1]]) {
+  for (const [ms, index] of [
+    [50_000, 0],
+    [70_000, 1],
+  ]) {
     await phone.advance(ms);
     const { left } = phone.view.step;
     await phone.relaunch(30_000);
@@ -100,7 +114,11 @@ test('at 2:10 against 2:00, five minutes leave the paddler 96 m and 23 s behind'
   const phone = await Phone.with('reference', { speedMps: 500 / 130, rateSpm: 120 });
   await phone.start(opponent({ mode: 'pace', value: 120 }));
   await phone.advance(300_000);
-  expect(phone.view.gap).toEqual({ metres: expect.closeTo(-96.15, 1), seconds: expect.closeTo(-23.08, 1), frozen: false });
+  expect(phone.view.gap).toEqual({
+    metres: expect.closeTo(-96.15, 1),
+    seconds: expect.closeTo(-23.08, 1),
+    frozen: false,
+  });
 });
 
 test('a power opponent moves at the cube root of its watts over 2.8', async () => {

@@ -1,13 +1,10 @@
 import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
+import { ROOT } from 'dev/scripts/expo';
 import { databaseNamed, dropDatabase, ensureDatabase, query } from 'dev/server/databases';
-import { localEnvironment } from 'dev/server/localApi';
+import { FROM_SOURCE, localEnvironment } from 'dev/server/localApi';
 import { startMailCatcher } from 'dev/server/mailCatcher';
-
-export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
-export const FROM_SOURCE = ['--import', '@swc-node/register/esm-register', 'drywake-api/src/main.ts'];
 
 /** A throw-away database and a mail catcher, and whatever servers a test starts on them. */
 export async function createBackend() {
@@ -28,13 +25,13 @@ export async function createBackend() {
       const child = spawn(process.execPath, command, {
         cwd: ROOT,
         env: { ...backend.environment, ...environment },
-        stdio: ['ignore', 'pipe', 'inherit'],
+        stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
       });
       const exited = once(child, 'exit');
       const kill = (signal = 'SIGKILL') => (child.kill(signal), exited);
       closers.push(kill);
       const [line] = await Promise.race([once(child.stdout, 'data'), exited]);
-      return { url: /http:\S+/.exec(line)[0], pid: child.pid, kill };
+      return { url: /http:\S+/.exec(line)[0], child, kill };
     },
 
     async close() {

@@ -67,10 +67,14 @@ export class FakeServer {
   }
 
   routes(handlers) {
-    const serve = (name) => async (...args) => {
-      this.calls.push({ name, atMs: this.clock.now() });
-      return this.network(name, async () => structuredClone(handlers[name](...structuredClone(args))));
-    };
+    const serve =
+      (name) =>
+      async (...args) => {
+        this.calls.push({ name, atMs: this.clock.now() });
+        return this.network(name, async () =>
+          structuredClone(handlers[name](...structuredClone(args))),
+        );
+      };
     return Object.fromEntries(Object.keys(handlers).map((name) => [name, serve(name)]));
   }
 
@@ -96,7 +100,8 @@ export class FakeServer {
           const { summary, body } = splitSession(valid(sessionSchema, sent));
           return this.push(me(), 'sessions', summary, body);
         }
-        const held = me().sessions.get(sent.id) ?? refuse(400, 'strokes: A new session needs its strokes');
+        const held =
+          me().sessions.get(sent.id) ?? refuse(400, 'strokes: A new session needs its strokes');
         return held.body ? this.push(me(), 'sessions', sent, held.body) : held.item;
       },
       pullSessions: (since) => this.pull(me().sessions, since),
@@ -104,21 +109,36 @@ export class FakeServer {
         const { item, body } = me().sessions.get(id) ?? {};
         return body ? { ...item, ...body } : refuse(404, 'id: Session not found');
       },
-      pushWorkout: (sent) => this.push(me(), 'workouts', sent.deleted ? sent : valid(workoutSchema, sent)),
+      pushWorkout: (sent) =>
+        this.push(me(), 'workouts', sent.deleted ? sent : valid(workoutSchema, sent)),
       pullWorkouts: (since) => this.pull(me().workouts, since),
       createRace: (heading) => {
         const code = `RACE${22 + this.races.size}`;
-        this.races.set(code, { creator: me(), race: { ...heading, code, status: 'lobby', entrants: [] } });
+        this.races.set(code, {
+          creator: me(),
+          race: { ...heading, code, status: 'lobby', entrants: [] },
+        });
         return race(code);
       },
-      races: () => [...this.races.values()].filter((each) => each.creator === me() || each.race.entrants.some(isMe)).map((each) => each.race),
+      races: () =>
+        [...this.races.values()]
+          .filter((each) => each.creator === me() || each.race.entrants.some(isMe))
+          .map((each) => each.race),
       race,
       joinRace: (code) => {
         if (race(code).entrants.some(isMe)) return race(code);
         const fault = joinFault(race(code), this.clock.wall());
         if (fault) refuse(409, fault);
         const { userId, displayName } = me().profile;
-        race(code).entrants.push({ userId, displayName, distanceM: 0, tMs: 0, finishedAt: null, place: null, late: false });
+        race(code).entrants.push({
+          userId,
+          displayName,
+          distanceM: 0,
+          tMs: 0,
+          finishedAt: null,
+          place: null,
+          late: false,
+        });
         return race(code);
       },
       sendLateResult: (code, result) => this.socket.lateResults.push(result) && race(code),
@@ -136,6 +156,10 @@ export class FakeServer {
   pull(rows, since = '0') {
     const newer = [...rows.values()].filter((row) => row.revision > Number(since));
     const page = newer.sort((a, b) => a.revision - b.revision).slice(0, this.pageSize);
-    return { items: page.map((row) => row.item), cursor: `${page.at(-1)?.revision ?? since}`, more: newer.length > page.length };
+    return {
+      items: page.map((row) => row.item),
+      cursor: `${page.at(-1)?.revision ?? since}`,
+      more: newer.length > page.length,
+    };
   }
 }

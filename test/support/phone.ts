@@ -61,20 +61,27 @@ export class Phone {
   async launch() {
     const life = (this.life = { alive: true, onForeground: [] });
     const { clock } = this;
-    const whileAlive = (name) => (argument) => (life.alive ? this.storage[name](argument) : new Promise(() => {}));
+    const whileAlive = (name) => (argument) =>
+      life.alive ? this.storage[name](argument) : new Promise(() => {});
     this.app = createApp({
       version: 'test',
       clock: {
         now: () => clock.now(),
         wall: () => clock.wall() + this.skewMs,
         utcOffsetMin: () => clock.utcOffsetMin(),
-        after: (ms, task) => clock.after(Math.max(ms, this.shortestTimerMs), () => life.alive && task()),
+        after: (ms, task) =>
+          clock.after(Math.max(ms, this.shortestTimerMs), () => life.alive && task()),
       },
       newId: () => randomUUID(),
       radio: this.radio,
       drivers: DEV_DRIVERS,
-      storage: Object.fromEntries(['read', 'write', 'remove', 'keys'].map((name) => [name, whileAlive(name)])),
-      secret: { read: async () => this.secret, write: async (secret) => void (this.secret = secret) },
+      storage: Object.fromEntries(
+        ['read', 'write', 'remove', 'keys'].map((name) => [name, whileAlive(name)]),
+      ),
+      secret: {
+        read: async () => this.secret,
+        write: async (secret) => void (this.secret = secret),
+      },
       server: this.server,
       watchNetwork: (listener) => (life.onNetwork = listener)(this.online),
       onForeground: (listener) => life.onForeground.push(listener),

@@ -15,7 +15,10 @@ export function setUpServer() {
     now: () => new Date(Date.now() + server.aheadMs),
 
     async start(environment = {}) {
-      const nest = await startServer(readSettings({ ...server.backend.environment, ...environment }), { now: server.now });
+      const nest = await startServer(
+        readSettings({ ...server.backend.environment, ...environment }),
+        { now: server.now },
+      );
       let closing;
       const close = () => (closing ??= nest.close());
       server.backend.closers.push(close);
@@ -25,7 +28,8 @@ export function setUpServer() {
 
     async paddler(email = newAddress()) {
       const { token, profile } = await signIn(server.api, server, email);
-      const send = (route, body, headers) => server.send(route, body, { authorization: `Bearer ${token}`, ...headers });
+      const send = (route, body, headers) =>
+        server.send(route, body, { authorization: `Bearer ${token}`, ...headers });
       return { email, token, userId: profile.userId, send, ...server.api.as(token) };
     },
 

@@ -23,7 +23,8 @@ function open({ clock, emit }: DriverHost): MachineReader {
     const { seq, side, seconds, distanceM, hrBpm, points, ...measures } = record;
     if (bytes.length < CURVE_AT + points * 2) return;
 
-    if (seq === 1 && count.totalAt(1) < count.total) for (const counter of [count, time, metres]) counter.restart();
+    if (seq === 1 && count.totalAt(1) < count.total)
+      for (const counter of [count, time, metres]) counter.restart();
     const now = clock.now();
     const believed = [count.read(seq, now), time.read(seconds, now), metres.read(distanceM, now)];
     if (believed.includes(false)) return;

@@ -37,9 +37,10 @@ export class ReferenceKayak extends SimulatedErgometer {
       hrBpm: this.hrBpm,
       points: stroke.curveN.length,
     };
-    const head = Object.entries(STROKE_LAYOUT).map(
-      ([name, { per, size }]): Part => [Number(values[name]) * per, size],
-    );
+    const head = Object.entries(STROKE_LAYOUT).map(([name, { per, size }]): Part => [
+      Number(values[name]) * per,
+      size,
+    ]);
     this.notify(REFERENCE.stroke, frameOf([...head, ...stroke.curveN.map((n): Part => [n, 2])]));
   }
 }

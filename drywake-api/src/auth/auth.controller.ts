@@ -1,5 +1,11 @@
 import { Body, Controller, HttpCode, Ip, Post, Req } from '@nestjs/common';
-import { type CodeRequest, codeRequestSchema, type Grant, type Login, loginSchema } from 'drywake-core';
+import {
+  type CodeRequest,
+  codeRequestSchema,
+  type Grant,
+  type Login,
+  loginSchema,
+} from 'drywake-core';
 import { validBy } from '../common/validation.ts';
 import { Public, type SignedRequest } from './auth.guard.ts';
 import { CodesService } from './codes.service.ts';
@@ -15,7 +21,10 @@ export class AuthController {
   @Public()
   @Post('code')
   @HttpCode(204)
-  requestCode(@Body(validBy(codeRequestSchema)) { email }: CodeRequest, @Ip() ip: string): Promise<void> {
+  requestCode(
+    @Body(validBy(codeRequestSchema)) { email }: CodeRequest,
+    @Ip() ip: string,
+  ): Promise<void> {
     return this.codes.send(email, ip);
   }
 

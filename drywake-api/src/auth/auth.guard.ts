@@ -1,4 +1,9 @@
-import { type CanActivate, createParamDecorator, type ExecutionContext, Injectable } from '@nestjs/common';
+import {
+  type CanActivate,
+  createParamDecorator,
+  type ExecutionContext,
+  Injectable,
+} from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
 import type { Request } from 'express';
 import { type Caller, TokensService } from './tokens.service.ts';
@@ -12,7 +17,8 @@ export const Public = Reflector.createDecorator<void>();
 
 /** The owner of whatever a request reads or writes. It comes from the token and never the body. */
 export const UserId = createParamDecorator(
-  (_: unknown, context: ExecutionContext) => context.switchToHttp().getRequest<SignedRequest>().caller.userId,
+  (_: unknown, context: ExecutionContext) =>
+    context.switchToHttp().getRequest<SignedRequest>().caller.userId,
 );
 
 @Injectable()
@@ -23,11 +29,16 @@ export class AuthGuard implements CanActivate {
   ) {}
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
-    const isPublic: unknown = this.reflector.getAllAndOverride(Public, [context.getHandler(), context.getClass()]);
+    const isPublic: unknown = this.reflector.getAllAndOverride(Public, [
+      context.getHandler(),
+      context.getClass(),
+    ]);
     // A socket shows its token once, when it connects.
     if (isPublic || context.getType() === 'ws') return true;
     const request = context.switchToHttp().getRequest<SignedRequest>();
-    request.caller = await this.tokens.identify(/^Bearer (\S+)$/i.exec(request.get('authorization') ?? '')?.[1]);
+    request.caller = await this.tokens.identify(
+      /^Bearer (\S+)$/i.exec(request.get('authorization') ?? '')?.[1],
+    );
     return true;
   }
 }

@@ -11,7 +11,13 @@ import { TokensService } from './tokens.service.ts';
 @Module({
   imports: [MailModule],
   controllers: [AuthController],
-  providers: [CapsService, CodesService, KeyedHash, TokensService, { provide: APP_GUARD, useClass: AuthGuard }],
+  providers: [
+    CapsService,
+    CodesService,
+    KeyedHash,
+    TokensService,
+    { provide: APP_GUARD, useClass: AuthGuard },
+  ],
   exports: [CapsService, CodesService, TokensService],
 })
 export class AuthModule {}

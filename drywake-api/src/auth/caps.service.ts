@@ -8,8 +8,14 @@ import { KeyedHash } from './keyedHash.ts';
 const HOUR_MS = 3_600_000;
 
 const CAPS = {
-  codesForAddress: { most: 8, message: 'email: Too many codes were asked for. Try again in an hour' },
-  codesFromNetwork: { most: 600, message: 'Too many codes were asked for from this network. Try again in an hour' },
+  codesForAddress: {
+    most: 8,
+    message: 'email: Too many codes were asked for. Try again in an hour',
+  },
+  codesFromNetwork: {
+    most: 600,
+    message: 'Too many codes were asked for from this network. Try again in an hour',
+  },
   raceMisses: { most: 30, message: 'code: Too many wrong race codes. Try again in an hour' },
 };
 
@@ -31,8 +37,15 @@ export class CapsService {
     await query.delete(hourlyCounts).where(lte(hourlyCounts.expiresAt, now));
     const [row] = await query
       .insert(hourlyCounts)
-      .values({ subjectHash: this.hash.of(cap, subject), count: 1, expiresAt: new Date(+now + HOUR_MS) })
-      .onConflictDoUpdate({ target: hourlyCounts.subjectHash, set: { count: sql`${hourlyCounts.count} + 1` } })
+      .values({
+        subjectHash: this.hash.of(cap, subject),
+        count: 1,
+        expiresAt: new Date(+now + HOUR_MS),
+      })
+      .onConflictDoUpdate({
+        target: hourlyCounts.subjectHash,
+        set: { count: sql`${hourlyCounts.count} + 1` },
+      })
       .returning();
     if (row!.count > CAPS[cap].most) throw new HttpException(CAPS[cap].message, 429);
   }
@@ -45,6 +58,8 @@ export class CapsService {
   }
 
   async erase(queries: Queries, cap: Cap, subject: string): Promise<void> {
-    await queries.delete(hourlyCounts).where(eq(hourlyCounts.subjectHash, this.hash.of(cap, subject)));
+    await queries
+      .delete(hourlyCounts)
+      .where(eq(hourlyCounts.subjectHash, this.hash.of(cap, subject)));
   }
 }

@@ -35,14 +35,20 @@ export class CodesService {
     await this.caps.spend('codesFromNetwork', ip);
     await this.caps.spend('codesForAddress', email);
     const code = `${randomInt(1_000_000)}`.padStart(6, '0');
-    await this.mail.send(email, 'Your Drywake sign-in code', letterWith(code)).catch(async (error: unknown) => {
-      await this.caps.refund('codesForAddress', email);
-      throw error;
-    });
+    await this.mail
+      .send(email, 'Your Drywake sign-in code', letterWith(code))
+      .catch(async (error: unknown) => {
+        await this.caps.refund('codesForAddress', email);
+        throw error;
+      });
 
     const { query } = this.database;
     const now = this.clock.now();
-    const fresh = { codeHash: this.hash.of(email, code), tries: 0, expiresAt: new Date(+now + LASTS_MIN * 60_000) };
+    const fresh = {
+      codeHash: this.hash.of(email, code),
+      tries: 0,
+      expiresAt: new Date(+now + LASTS_MIN * 60_000),
+    };
     await query.delete(signInCodes).where(lte(signInCodes.expiresAt, now));
     await query
       .insert(signInCodes)
@@ -57,7 +63,9 @@ export class CodesService {
     const tried = await query
       .update(signInCodes)
       .set({ tries: sql`${signInCodes.tries} + 1` })
-      .where(and(ofAddress, lt(signInCodes.tries, TRIES), gt(signInCodes.expiresAt, this.clock.now())));
+      .where(
+        and(ofAddress, lt(signInCodes.tries, TRIES), gt(signInCodes.expiresAt, this.clock.now())),
+      );
     const isRight = and(ofAddress, eq(signInCodes.codeHash, this.hash.of(email, code)));
     if (tried.rowCount && (await query.delete(signInCodes).where(isRight)).rowCount) return;
     throw new UnauthorizedException('code: That code is wrong or has expired');

@@ -8,6 +8,8 @@ export class KeyedHash {
   constructor(@Inject(SETTINGS) private readonly settings: Settings) {}
 
   of(...parts: string[]): string {
-    return createHmac('sha256', this.settings.AUTH_SECRET).update(parts.join('\n')).digest('base64url');
+    return createHmac('sha256', this.settings.AUTH_SECRET)
+      .update(parts.join('\n'))
+      .digest('base64url');
   }
 }

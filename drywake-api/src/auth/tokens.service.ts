@@ -36,7 +36,9 @@ export class TokensService {
         .values({ email, ...NEW_PROFILE })
         .onConflictDoUpdate({ target: users.email, set: { email } })
         .returning();
-      await queries.insert(tokens).values({ hash: hashOf(token), userId: user!.id, createdAt: this.clock.now() });
+      await queries
+        .insert(tokens)
+        .values({ hash: hashOf(token), userId: user!.id, createdAt: this.clock.now() });
       return { token, profile: toProfile(user!) };
     });
   }

@@ -19,6 +19,7 @@ export class ErrorFilter implements ExceptionFilter {
     const refusal = toRefusal(error);
     const statusCode = refusal.getStatus();
     if (statusCode >= 500) logFault(refusal, `${method} ${route?.path}`, statusCode);
-    if (!response.headersSent) response.status(statusCode).json({ statusCode, message: refusal.message });
+    if (!response.headersSent)
+      response.status(statusCode).json({ statusCode, message: refusal.message });
   }
 }

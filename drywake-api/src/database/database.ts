@@ -22,7 +22,9 @@ const OPTIONS = { casing: 'snake_case' } as const;
 
 export function databaseDown(error: unknown): HttpException {
   const cause = (error as Error).cause ?? error;
-  return new ServiceUnavailableException('The logbook is out of reach. Try again in a minute', { cause });
+  return new ServiceUnavailableException('The logbook is out of reach. Try again in a minute', {
+    cause,
+  });
 }
 
 @Injectable()
@@ -59,7 +61,9 @@ export class Database implements OnModuleInit, OnApplicationShutdown {
   }
 
   async transaction<T>(work: (queries: Queries) => Promise<T>): Promise<T> {
-    const client = await this.pool.connect().catch((error: unknown) => Promise.reject(databaseDown(error)));
+    const client = await this.pool
+      .connect()
+      .catch((error: unknown) => Promise.reject(databaseDown(error)));
     let isSuspect = false;
     try {
       return await drizzle(client, OPTIONS).transaction(work);

@@ -30,7 +30,9 @@ export const tokens = pgTable(
   'tokens',
   {
     hash: text().primaryKey(),
-    userId: uuid().notNull().references(() => users.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
     createdAt: timestamp(INSTANT).notNull(),
   },
   (table) => [index('tokens_by_user').on(table.userId)],
@@ -53,7 +55,9 @@ const syncedTables = ['sessions', 'workouts'].map((name) =>
   pgTable(
     name,
     {
-      userId: uuid().notNull().references(() => users.id, { onDelete: 'cascade' }),
+      userId: uuid()
+        .notNull()
+        .references(() => users.id, { onDelete: 'cascade' }),
       id: uuid().notNull(),
       revision: bigint({ mode: 'number' }).notNull(),
       item: json().$type<Synced | Tombstone>().notNull(),
@@ -87,7 +91,9 @@ export const entries = pgTable(
   'entries',
   {
     id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
-    code: text().notNull().references(() => races.code, { onDelete: 'cascade' }),
+    code: text()
+      .notNull()
+      .references(() => races.code, { onDelete: 'cascade' }),
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),
     distanceM: doublePrecision().notNull().default(0),
     tMs: integer().notNull().default(0),
@@ -96,5 +102,8 @@ export const entries = pgTable(
     late: boolean().notNull().default(false),
     unplaced: boolean().notNull().default(false),
   },
-  (table) => [unique('entries_once').on(table.code, table.userId), index('entries_by_user').on(table.userId)],
+  (table) => [
+    unique('entries_once').on(table.code, table.userId),
+    index('entries_by_user').on(table.userId),
+  ],
 );

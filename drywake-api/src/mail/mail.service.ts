@@ -24,7 +24,10 @@ export class MailService {
     try {
       await this.transport.sendMail({ to: { name: '', address }, subject, text });
     } catch (cause) {
-      throw new ServiceUnavailableException('The e-mail could not be sent. Check the address, or try again in a minute', { cause });
+      throw new ServiceUnavailableException(
+        'The e-mail could not be sent. Check the address, or try again in a minute',
+        { cause },
+      );
     }
   }
 }

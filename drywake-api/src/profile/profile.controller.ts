@@ -14,7 +14,10 @@ export class ProfileController {
   }
 
   @Patch()
-  update(@UserId() userId: string, @Body(validBy(profilePatchSchema)) patch: ProfilePatch): Promise<Profile> {
+  update(
+    @UserId() userId: string,
+    @Body(validBy(profilePatchSchema)) patch: ProfilePatch,
+  ): Promise<Profile> {
     return this.profiles.update(userId, patch);
   }
 

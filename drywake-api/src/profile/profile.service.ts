@@ -25,7 +25,8 @@ export class ProfileService {
   }
 
   async update(userId: string, patch: ProfilePatch): Promise<Profile> {
-    if (Object.keys(patch).length > 0) await this.database.query.update(users).set(patch).where(eq(users.id, userId));
+    if (Object.keys(patch).length > 0)
+      await this.database.query.update(users).set(patch).where(eq(users.id, userId));
     return this.read(userId);
   }
 
@@ -37,9 +38,14 @@ export class ProfileService {
     return this.database.transaction(async (queries) => {
       const [user] = await queries.select().from(users).where(eq(users.id, userId)).for('update');
       if (!user) throw signedOut();
-      const others = queries.select().from(entries).where(and(eq(entries.code, races.code), ne(entries.userId, userId)));
+      const others = queries
+        .select()
+        .from(entries)
+        .where(and(eq(entries.code, races.code), ne(entries.userId, userId)));
       await queries.delete(races).where(and(eq(races.creatorId, userId), notExists(others)));
-      await queries.delete(entries).where(and(eq(entries.userId, userId), eq(entries.distanceM, 0)));
+      await queries
+        .delete(entries)
+        .where(and(eq(entries.userId, userId), eq(entries.distanceM, 0)));
       await queries.delete(users).where(eq(users.id, userId));
       await this.codes.erase(queries, user.email);
       await this.caps.erase(queries, 'raceMisses', userId);

@@ -1,4 +1,9 @@
-import { BadRequestException, ConflictException, ForbiddenException, Injectable } from '@nestjs/common';
+import {
+  BadRequestException,
+  ConflictException,
+  ForbiddenException,
+  Injectable,
+} from '@nestjs/common';
 import { and, eq, max, sql } from 'drizzle-orm';
 import {
   cutAtFinish,
@@ -20,11 +25,22 @@ export class ProgressService {
   ) {}
 
   /** Stores where an entrant is, or throws why it cannot be so. A finish is final. */
-  async record(userId: string, { code, ...sent }: RaceProgress, how: 'live' | 'late'): Promise<void> {
+  async record(
+    userId: string,
+    { code, ...sent }: RaceProgress,
+    how: 'live' | 'late',
+  ): Promise<void> {
     const { query } = this.database;
-    const lastMove = query.select({ at: max(entries.movedAt) }).from(entries).where(eq(entries.code, code));
+    const lastMove = query
+      .select({ at: max(entries.movedAt) })
+      .from(entries)
+      .where(eq(entries.code, code));
     const [row] = await query
-      .select({ entry: entries, race: races, lastMoveAt: sql`(${lastMove})`.mapWith(entries.movedAt) })
+      .select({
+        entry: entries,
+        race: races,
+        lastMoveAt: sql`(${lastMove})`.mapWith(entries.movedAt),
+      })
       .from(entries)
       .innerJoin(races, eq(races.code, entries.code))
       .where(and(eq(entries.code, code), eq(entries.userId, userId)));
@@ -48,7 +64,13 @@ export class ProgressService {
         ...(moved && { movedAt: now }),
         ...(how === 'late' && { late: true, unplaced: !lateResultPlaces(times, +now) }),
       })
-      .where(and(eq(entries.id, entry.id), eq(entries.tMs, entry.tMs), eq(entries.distanceM, entry.distanceM)));
+      .where(
+        and(
+          eq(entries.id, entry.id),
+          eq(entries.tMs, entry.tMs),
+          eq(entries.distanceM, entry.distanceM),
+        ),
+      );
     // Another of the entrant's connections wrote first, so this is judged again against that.
     if (!rowCount) await this.record(userId, { code, ...sent }, how);
   }

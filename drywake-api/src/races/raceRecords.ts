@@ -17,13 +17,22 @@ export function belongsTo(record: RaceRecord, userId: string): boolean {
 }
 
 /** Races as they stand at `now`, the latest start first. Nothing about a race is held in memory. */
-export async function readRaces(queries: Queries, which: SQL | undefined, now: Date): Promise<RaceRecord[]> {
+export async function readRaces(
+  queries: Queries,
+  which: SQL | undefined,
+  now: Date,
+): Promise<RaceRecord[]> {
   const found = await queries.select().from(races).where(which).orderBy(desc(races.startAt));
   const entered = await queries
     .select({ ...getTableColumns(entries), displayName: users.displayName })
     .from(entries)
     .leftJoin(users, eq(users.id, entries.userId))
-    .where(inArray(entries.code, found.map(({ code }) => code)))
+    .where(
+      inArray(
+        entries.code,
+        found.map(({ code }) => code),
+      ),
+    )
     .orderBy(entries.id);
   const fields = new Map(found.map(({ code }) => [code, [] as typeof entered]));
   for (const entry of entered) fields.get(entry.code)!.push(entry);
@@ -36,9 +45,24 @@ export async function readRaces(queries: Queries, which: SQL | undefined, now: D
       allDone: field.every((entry) => hasFinished(heading, entry)),
     };
     const named = field.map(({ userId, displayName, distanceM, tMs, late, unplaced }) => {
-      return { userId, displayName: displayName ?? 'Deleted paddler', distanceM, tMs, late, unplaced };
+      return {
+        userId,
+        displayName: displayName ?? 'Deleted paddler',
+        distanceM,
+        tMs,
+        late,
+        unplaced,
+      };
     });
     const entrants = standingsOf(heading, +startAt, named);
-    return { creatorId, race: { ...heading, startAt: startAt.toISOString(), status: raceStatus(times, +now), entrants } };
+    return {
+      creatorId,
+      race: {
+        ...heading,
+        startAt: startAt.toISOString(),
+        status: raceStatus(times, +now),
+        entrants,
+      },
+    };
   });
 }

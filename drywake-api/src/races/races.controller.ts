@@ -1,5 +1,11 @@
 import { Body, Controller, Get, HttpCode, Param, Post } from '@nestjs/common';
-import { type NewRace, newRaceSchema, type Position, type Race, raceResultSchema } from 'drywake-core';
+import {
+  type NewRace,
+  newRaceSchema,
+  type Position,
+  type Race,
+  raceResultSchema,
+} from 'drywake-core';
 import { UserId } from '../auth/auth.guard.ts';
 import { validBy } from '../common/validation.ts';
 import { ProgressService } from './progress.service.ts';

@@ -65,7 +65,8 @@ export class RacesGateway implements OnGatewayInit, OnModuleDestroy {
   watch(socket: RaceSocket, message: unknown): Promise<Ack> {
     return this.answer(socket, 'race:watch', async ({ userId, code: before }) => {
       const record = await this.races.find(userId, validate(raceWatchSchema, message).code);
-      if (!belongsTo(record, userId)) throw new HttpException('Only its entrants and creator can watch a race', 403);
+      if (!belongsTo(record, userId))
+        throw new HttpException('Only its entrants and creator can watch a race', 403);
       if (before) await socket.leave(before);
       socket.data.code = record.race.code;
       if (socket.connected) await socket.join(record.race.code);
@@ -81,8 +82,13 @@ export class RacesGateway implements OnGatewayInit, OnModuleDestroy {
   }
 
   /** A socket's messages are handled in order, and one that is refused leaves the socket open. */
-  private async answer({ data }: RaceSocket, event: string, work: (watcher: Watcher) => Promise<void>): Promise<Ack> {
-    if (data.inTurn.pendingCount >= MOST_QUEUED) return { accepted: false, message: 'Too many messages' };
+  private async answer(
+    { data }: RaceSocket,
+    event: string,
+    work: (watcher: Watcher) => Promise<void>,
+  ): Promise<Ack> {
+    if (data.inTurn.pendingCount >= MOST_QUEUED)
+      return { accepted: false, message: 'Too many messages' };
     return data.inTurn(work, data).then(
       () => ({ accepted: true }),
       (error: unknown) => this.refuse(error, event),

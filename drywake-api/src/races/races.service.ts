@@ -1,5 +1,10 @@
 import { randomInt } from 'node:crypto';
-import { BadRequestException, ConflictException, Injectable, NotFoundException } from '@nestjs/common';
+import {
+  BadRequestException,
+  ConflictException,
+  Injectable,
+  NotFoundException,
+} from '@nestjs/common';
 import { eq, inArray, or, type SQL } from 'drizzle-orm';
 import {
   JOIN_CUTOFF_MS,
@@ -38,7 +43,9 @@ export class RacesService {
     const leadMs = +startAt - +this.clock.now();
     if (leadMs < 0) throw new BadRequestException('startAt: The start is in the past');
     if (leadMs <= JOIN_CUTOFF_MS) {
-      throw new BadRequestException('startAt: The start must be over a minute away, so that paddlers can join');
+      throw new BadRequestException(
+        'startAt: The start must be over a minute away, so that paddlers can join',
+      );
     }
     const code = newCode();
     const { rowCount } = await this.database.query
@@ -49,7 +56,10 @@ export class RacesService {
   }
 
   listFor(userId: string): Promise<Race[]> {
-    const entered = this.database.query.select({ code: entries.code }).from(entries).where(eq(entries.userId, userId));
+    const entered = this.database.query
+      .select({ code: entries.code })
+      .from(entries)
+      .where(eq(entries.userId, userId));
     return this.list(or(eq(races.creatorId, userId), inArray(races.code, entered)));
   }
 

@@ -22,7 +22,10 @@ export class SessionsController {
   }
 
   @Get()
-  async pull(@UserId() userId: string, @Query(validBy(pullQuery)) { since }: PullQuery): Promise<Page<SessionSummary>> {
+  async pull(
+    @UserId() userId: string,
+    @Query(validBy(pullQuery)) { since }: PullQuery,
+  ): Promise<Page<SessionSummary>> {
     const page = await this.sessions.pull(userId, since);
     return { ...page, items: page.items.map(synced) };
   }

@@ -40,7 +40,10 @@ export class SessionsService {
   async read(userId: string, typedId: string): Promise<Session> {
     const id = idField.safeParse(typedId).data;
     const [row] = id
-      ? await this.database.query.select().from(sessions).where(and(eq(sessions.userId, userId), eq(sessions.id, id)))
+      ? await this.database.query
+          .select()
+          .from(sessions)
+          .where(and(eq(sessions.userId, userId), eq(sessions.id, id)))
       : [];
     if (!row?.series) throw new NotFoundException('id: Session not found');
     return { ...(row.item as SessionSummary), ...bodyOf(openSeries(row.series)) };
@@ -48,8 +51,10 @@ export class SessionsService {
 
   private store(userId: string, sent: unknown): Promise<SessionSummary | Tombstone | null> {
     const { deleted, strokes } = validate(pushOutline, sent);
-    if (deleted) return this.sync.push<SessionSummary>(sessions, userId, validate(tombstoneSchema, sent));
-    if (strokes === undefined) return this.sync.push(sessions, userId, validate(sessionSummarySchema, sent), 'kept');
+    if (deleted)
+      return this.sync.push<SessionSummary>(sessions, userId, validate(tombstoneSchema, sent));
+    if (strokes === undefined)
+      return this.sync.push(sessions, userId, validate(sessionSummarySchema, sent), 'kept');
     const { summary, body } = splitSession(validate(sessionSchema, sent));
     return this.sync.push(sessions, userId, summary, packSeries(body));
   }

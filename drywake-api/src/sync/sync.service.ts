@@ -1,6 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, gt } from 'drizzle-orm';
-import { type PackedSeries, type Page, supersedes, type Synced, type Tombstone, withSoundStamp } from 'drywake-core';
+import {
+  type PackedSeries,
+  type Page,
+  supersedes,
+  type Synced,
+  type Tombstone,
+  withSoundStamp,
+} from 'drywake-core';
 import { signedOut } from '../auth/tokens.service.ts';
 import { Clock } from '../common/clock.ts';
 import { Database } from '../database/database.ts';
@@ -30,12 +37,17 @@ export class SyncService {
     return this.database.transaction(async (queries) => {
       // The lock makes revisions commit in order, so that a pull never steps over one.
       const ofUser = eq(users.id, userId);
-      const [user] = await queries.select({ revision: users.revision }).from(users).where(ofUser).for('no key update');
+      const [user] = await queries
+        .select({ revision: users.revision })
+        .from(users)
+        .where(ofUser)
+        .for('no key update');
       if (!user) throw signedOut();
       const ofItem = and(eq(table.userId, userId), eq(table.id, item.id));
       const [row] = await queries.select({ item: table.item }).from(table).where(ofItem);
       const held = (row?.item ?? null) as T | Tombstone | null;
-      if ((held && !supersedes(item, held)) || (series === 'kept' && held?.deleted !== false)) return held;
+      if ((held && !supersedes(item, held)) || (series === 'kept' && held?.deleted !== false))
+        return held;
 
       const change = { revision: user.revision + 1, item, ...(series !== 'kept' && { series }) };
       await queries.update(users).set({ revision: change.revision }).where(ofUser);
@@ -45,7 +57,11 @@ export class SyncService {
     });
   }
 
-  async pull<T extends Synced>(table: SyncedTable, userId: string, since: number): Promise<Page<T>> {
+  async pull<T extends Synced>(
+    table: SyncedTable,
+    userId: string,
+    since: number,
+  ): Promise<Page<T>> {
     const rows = await this.database.query
       .select({ item: table.item, revision: table.revision })
       .from(table)

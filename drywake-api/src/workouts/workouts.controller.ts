@@ -1,5 +1,11 @@
 import { Body, Controller, Get, HttpCode, Post, Query } from '@nestjs/common';
-import { type Page, type Tombstone, tombstoneSchema, type Workout, workoutSchema } from 'drywake-core';
+import {
+  type Page,
+  type Tombstone,
+  tombstoneSchema,
+  type Workout,
+  workoutSchema,
+} from 'drywake-core';
 import { UserId } from '../auth/auth.guard.ts';
 import { validate, validBy } from '../common/validation.ts';
 import { workouts } from '../database/schema.ts';
@@ -18,7 +24,10 @@ export class WorkoutsController {
   }
 
   @Get()
-  pull(@UserId() userId: string, @Query(validBy(pullQuery)) { since }: PullQuery): Promise<Page<Workout>> {
+  pull(
+    @UserId() userId: string,
+    @Query(validBy(pullQuery)) { since }: PullQuery,
+  ): Promise<Page<Workout>> {
     return this.sync.pull(workouts, userId, since);
   }
 }

@@ -25,7 +25,8 @@ function segmentsEndingAt(ends: Position[], { strokes, heartRate }: Series): Seg
     const durationMs = end.tMs - (ends[index - 1]?.tMs ?? 0);
     const distanceM = roundTo(end.distanceM - (ends[index - 1]?.distanceM ?? 0), 1000);
     const tally = new StrokeTally();
-    while (stroke < strokes.length && strokes[stroke]!.tMs <= end.tMs) tally.add(strokes[stroke++]!);
+    while (stroke < strokes.length && strokes[stroke]!.tMs <= end.tMs)
+      tally.add(strokes[stroke++]!);
     const heart = new Mean();
     while (second < heartRate.length && second * 1000 < end.tMs) heart.add(heartRate[second++]!);
     return {

@@ -19,7 +19,9 @@ const COLUMNS: (keyof StrokeRow)[] = [
 
 /** A row for each stroke, with the API's field names. It holds no text that a person wrote. */
 export function toCsv({ powerEstimated }: SessionSummary, series: Series): string {
-  const names = COLUMNS.map((name) => (name === 'powerW' && powerEstimated ? 'estimatedPowerW' : name));
+  const names = COLUMNS.map((name) =>
+    name === 'powerW' && powerEstimated ? 'estimatedPowerW' : name,
+  );
   return papa.unparse({
     fields: [...names, 'forceCurve'],
     data: series.strokes.map((stroke, index) => [

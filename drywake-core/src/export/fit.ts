@@ -14,7 +14,9 @@ const SPORTS = {
 } as const;
 
 /** Leaves out what the machine did not report, which FIT would otherwise hold as zero. */
-function reported<T extends Record<string, number | null | undefined>>(fields: T): Record<keyof T, number> {
+function reported<T extends Record<string, number | null | undefined>>(
+  fields: T,
+): Record<keyof T, number> {
   const known = {} as Record<keyof T, number>;
   for (const name in fields) if (typeof fields[name] === 'number') known[name] = fields[name];
   return known;
@@ -44,7 +46,13 @@ export function toFit(summary: SessionSummary, series: Series): Uint8Array {
 
   fit.writeMessage(
     'file_id',
-    { type: 'activity', manufacturer: 'development', product: 1, time_created: start, product_name: 'Drywake' },
+    {
+      type: 'activity',
+      manufacturer: 'development',
+      product: 1,
+      time_created: start,
+      product_name: 'Drywake',
+    },
     null,
     true,
   );
@@ -79,7 +87,10 @@ export function toFit(summary: SessionSummary, series: Series): Uint8Array {
   const totalsOf = (segment: (typeof laps)[number]): Record<string, number> => {
     const fromMs = segment.end.tMs - segment.durationMs;
     const timestamp = stamp(segment.end.tMs);
-    const pausesBefore = Math.min(bisectRight(pauseTimes, fromMs), bisectLeft(pauseTimes, segment.end.tMs));
+    const pausesBefore = Math.min(
+      bisectRight(pauseTimes, fromMs),
+      bisectLeft(pauseTimes, segment.end.tMs),
+    );
     const pausedInS = pausedS[bisectLeft(pauseTimes, segment.end.tMs)]! - pausedS[pausesBefore]!;
     return reported({
       timestamp,
@@ -97,7 +108,12 @@ export function toFit(summary: SessionSummary, series: Series): Uint8Array {
   laps.forEach((lap, index) => {
     const intensity = steps[index]?.kind === 'rest' ? 'rest' : 'active';
     const kind = { ...SPORTS[summary.sport], event: 'lap', event_type: 'stop', intensity } as const;
-    fit.writeMessage('lap', { ...totalsOf(lap), ...kind, message_index: { value: index } }, null, true);
+    fit.writeMessage(
+      'lap',
+      { ...totalsOf(lap), ...kind, message_index: { value: index } },
+      null,
+      true,
+    );
   });
 
   const totals = totalsOf({

@@ -17,7 +17,11 @@ export interface ExportedFile {
   content: string | Uint8Array;
 }
 
-export function exportSession(format: ExportFormat, summary: SessionSummary, series: Series): ExportedFile {
+export function exportSession(
+  format: ExportFormat,
+  summary: SessionSummary,
+  series: Series,
+): ExportedFile {
   const { mimeType, write } = FORMATS[format];
   const name = `drywake-${formatStart(summary, 'YYYY-MM-DD-HHmm')}.${format}`;
   return { name, mimeType, content: write(summary, series) };

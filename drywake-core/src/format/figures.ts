@@ -81,7 +81,11 @@ export function formatCount(count: number, noun: string): string {
 
 /** "45 s", "4 min", "1 h 5 min 30 s". */
 export function formatSpan(seconds: number): string {
-  const parts = { h: Math.floor(seconds / 3600), min: Math.floor(seconds / 60) % 60, s: seconds % 60 };
+  const parts = {
+    h: Math.floor(seconds / 3600),
+    min: Math.floor(seconds / 60) % 60,
+    s: seconds % 60,
+  };
   return Object.entries(parts)
     .filter(([, amount]) => amount > 0)
     .map(([unit, amount]) => `${amount} ${unit}`)

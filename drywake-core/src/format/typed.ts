@@ -4,7 +4,11 @@ import { z } from 'zod';
 export type TextReader = (text: string) => number | string;
 
 function tidy(text: string): string {
-  return text.normalize('NFKC').replace(/[\u200B-\u200F]/g, '').trim().toLowerCase();
+  return text
+    .normalize('NFKC')
+    .replace(/[\u200B-\u200F]/g, '')
+    .trim()
+    .toLowerCase();
 }
 
 function readDigits(text: string): number | string {

@@ -10,7 +10,9 @@ export interface PaddlerFacts {
 }
 
 /** A weight without a unit is in the paddler's own `units`. */
-export function paddlerForm(units: Units): z.ZodType<PaddlerFacts, Record<keyof PaddlerFacts, string>> {
+export function paddlerForm(
+  units: Units,
+): z.ZodType<PaddlerFacts, Record<keyof PaddlerFacts, string>> {
   const weightUnits = { '': UNIT_SYSTEMS[units].kgPerWeight, kg: 1, lb: KG_PER_LB, lbs: KG_PER_LB };
   return z.object({
     displayName: displayNameField,

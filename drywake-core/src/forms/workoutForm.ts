@@ -56,13 +56,18 @@ const stepForm = z
     paceTargetS500: z.string().trim(),
     spmTarget: z.string().trim(),
   })
-  .transform(({ kind, target, value, paceTargetS500: pace, spmTarget: rate }, context): z.input<typeof stepSchema> => ({
-    kind,
-    target,
-    value: readField(AMOUNT_READERS[target], value, context, 'value'),
-    paceTargetS500: pace ? readField(readPace, pace, context, 'paceTargetS500') : null,
-    spmTarget: rate ? readField(readRate, rate, context, 'spmTarget') : null,
-  }))
+  .transform(
+    (
+      { kind, target, value, paceTargetS500: pace, spmTarget: rate },
+      context,
+    ): z.input<typeof stepSchema> => ({
+      kind,
+      target,
+      value: readField(AMOUNT_READERS[target], value, context, 'value'),
+      paceTargetS500: pace ? readField(readPace, pace, context, 'paceTargetS500') : null,
+      spmTarget: rate ? readField(readRate, rate, context, 'spmTarget') : null,
+    }),
+  )
   .pipe(stepSchema);
 
 const itemForm: z.ZodType<WorkoutItem, ItemDraft> = z.discriminatedUnion('type', [
@@ -74,12 +79,14 @@ const itemForm: z.ZodType<WorkoutItem, ItemDraft> = z.discriminatedUnion('type',
   }),
 ]);
 
+export const workoutItemsForm = z
+  .array(itemForm)
+  .transform((items): unknown => items)
+  .pipe(workoutItemsField);
+
 export const workoutForm: z.ZodType<WorkoutContent, WorkoutDraft> = z.object({
   name: workoutNameField,
-  items: z
-    .array(itemForm)
-    .transform((items): unknown => items)
-    .pipe(workoutItemsField),
+  items: workoutItemsForm,
 });
 
 export function draftOfItem(item: WorkoutItem): ItemDraft {

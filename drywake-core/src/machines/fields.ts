@@ -9,7 +9,11 @@ export interface Field {
 }
 
 /** Undefined if the frame ends first, null if the machine marks the value as not available. */
-export function readNumber(bytes: Uint8Array, offset: number, field: Field): number | null | undefined {
+export function readNumber(
+  bytes: Uint8Array,
+  offset: number,
+  field: Field,
+): number | null | undefined {
   if (offset + field.size > bytes.length) return undefined;
   let raw = 0;
   for (let index = field.size - 1; index >= 0; index--) raw = raw * 256 + bytes[offset + index]!;
@@ -18,7 +22,10 @@ export function readNumber(bytes: Uint8Array, offset: number, field: Field): num
   return raw / (field.per ?? 1);
 }
 
-export type RecordLayout<Name extends string> = Record<Name, Omit<Field, 'absent'> & { at: number }>;
+export type RecordLayout<Name extends string> = Record<
+  Name,
+  Omit<Field, 'absent'> & { at: number }
+>;
 
 /** A record with fixed offsets. Null if the frame is too short for it; extra bytes are ignored. */
 export function readRecord<Name extends string>(

@@ -7,7 +7,10 @@ const RANGES = {
   forceN: [0, 5000],
 } as const;
 
-export function plausible(measure: keyof typeof RANGES, value: number | null | undefined): number | null {
+export function plausible(
+  measure: keyof typeof RANGES,
+  value: number | null | undefined,
+): number | null {
   const [least, most] = RANGES[measure];
   return typeof value === 'number' && value >= least && value <= most ? value : null;
 }

@@ -9,7 +9,7 @@ import {
   wholeField,
 } from './fields.ts';
 import { opponentSchema } from './opponent.ts';
-import { DEFAULT_WEIGHT_KG, weightField } from './profile.ts';
+import { DEFAULT_MAX_HR, DEFAULT_WEIGHT_KG, maxHrField, weightField } from './profile.ts';
 import {
   bpmField,
   MAX_SESSION_MS,
@@ -62,6 +62,8 @@ export const sessionSummarySchema = z.object({
   /** The time zone where it was paddled, in minutes east of UTC. */
   utcOffsetMin: orNull(wholeField(-16 * 60, 16 * 60)),
   weightKg: weightField.default(DEFAULT_WEIGHT_KG),
+  /** Kept with the session, so that its zones are the same wherever and whenever it is viewed. */
+  maxHr: maxHrField.default(DEFAULT_MAX_HR),
 });
 
 export const sessionSchema = sessionSummarySchema.extend({

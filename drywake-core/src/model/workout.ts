@@ -36,10 +36,7 @@ export const repeatsField = wholeField(1, 50, 'A block repeats 1 to 50 times');
 export const workoutNameField = textField('A name', 1, 40);
 
 function stepOrBlockOf(item: z.ZodType<WorkoutItem>): z.ZodType<WorkoutItem> {
-  const steps = listField(item, MAX_STEPS).refine(
-    (items) => items.length > 0,
-    EMPTY_BLOCK,
-  );
+  const steps = listField(item, MAX_STEPS).refine((items) => items.length > 0, EMPTY_BLOCK);
   return z.union([stepSchema, z.object({ repeats: repeatsField, steps })]);
 }
 

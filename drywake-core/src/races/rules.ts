@@ -30,7 +30,9 @@ export function joinFault({ startAt, entrants }: Race, nowMs: number): string | 
   if (Date.parse(startAt) - nowMs < JOIN_CUTOFF_MS) {
     return 'Too late to join. Entries close a minute before the start';
   }
-  return entrants.length >= MAX_ENTRANTS ? `This race is full, with ${MAX_ENTRANTS} entrants` : null;
+  return entrants.length >= MAX_ENTRANTS
+    ? `This race is full, with ${MAX_ENTRANTS} entrants`
+    : null;
 }
 
 export function lateResultPlaces(times: RaceTimes, nowMs: number): boolean {
@@ -42,7 +44,11 @@ export function hasFinished({ kind, value }: RaceCourse, { tMs, distanceM }: Pos
 }
 
 /** Why progress cannot be true, naming the field, or null if it can. */
-export function progressFault(before: Position, now: Position, sinceStartMs: number): string | null {
+export function progressFault(
+  before: Position,
+  now: Position,
+  sinceStartMs: number,
+): string | null {
   if (now.distanceM < before.distanceM) return 'distanceM: Less than was reported before';
   if (now.tMs < before.tMs) return 'tMs: Earlier than was reported before';
   if (now.tMs > sinceStartMs + CLOCK_SLACK_MS) return 'tMs: Ahead of the race clock';

@@ -13,7 +13,11 @@ interface Entry extends Omit<Entrant, 'place' | 'finishedAt'> {
 }
 
 /** Finishers first, who share a place at 0.1 s or 0.1 m. Then non-finishers, then no-shows. */
-export function standingsOf(course: RaceCourse, startMs: number, entries: readonly Entry[]): Entrant[] {
+export function standingsOf(
+  course: RaceCourse,
+  startMs: number,
+  entries: readonly Entry[],
+): Entrant[] {
   const scored = entries.map(({ unplaced, ...entry }) => {
     const finished = entry.distanceM > 0 && hasFinished(course, entry);
     const byTime = finished && course.kind === 'distance';
@@ -45,7 +49,11 @@ export interface RaceGap {
 }
 
 /** The gap to the boat just ahead, or to second place for the leader, at the paddler's instant. */
-export function raceGap(course: RaceCourse, mine: Position, rivals: readonly Entrant[]): RaceGap | null {
+export function raceGap(
+  course: RaceCourse,
+  mine: Position,
+  rivals: readonly Entrant[],
+): RaceGap | null {
   const boats = rivals.map(({ displayName, tMs, distanceM }) => {
     const speedMps = tMs > 0 ? (distanceM / tMs) * 1000 : 0;
     const carriedM = distanceM + (speedMps * Math.min(CARRY_MS, mine.tMs - tMs)) / 1000;

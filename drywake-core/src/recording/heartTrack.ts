@@ -14,7 +14,8 @@ export class HeartTrack {
   readonly stored = new ChunkList(heartRateCodec);
   readonly mean = new Mean();
   private readonly seconds: (number | null)[] = [];
-  private readonly latest: Partial<Record<HeartSource, { bpm: number | null; phoneMs: number }>> = {};
+  private readonly latest: Partial<Record<HeartSource, { bpm: number | null; phoneMs: number }>> =
+    {};
 
   hear(source: HeartSource, bpm: number | null, phoneMs: number): void {
     this.latest[source] = { bpm, phoneMs };
@@ -23,7 +24,8 @@ export class HeartTrack {
   bpmAt(phoneMs: number): number | null {
     for (const source of SOURCES) {
       const reading = this.latest[source];
-      if (reading?.bpm && Math.abs(phoneMs - reading.phoneMs) <= HEART_RATE_STALE_MS) return reading.bpm;
+      if (reading?.bpm && Math.abs(phoneMs - reading.phoneMs) <= HEART_RATE_STALE_MS)
+        return reading.bpm;
     }
     return null;
   }

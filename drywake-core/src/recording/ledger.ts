@@ -91,7 +91,8 @@ export class Ledger {
   }
 
   summary(startedAt: string): SessionSummary {
-    const { id, userId, utcOffsetMin, weightKg, machine, workout, opponent, race } = this.plan;
+    const { id, userId, utcOffsetMin, weightKg, maxHr, machine, workout, opponent, race } =
+      this.plan;
     const { work } = this.course;
     const { tally } = this.log;
     const tMs = Math.round(this.course.tMs);
@@ -124,6 +125,7 @@ export class Ledger {
       wholeMetres: machine?.wholeMetres ?? false,
       utcOffsetMin,
       weightKg,
+      maxHr,
     };
   }
 

@@ -43,9 +43,13 @@ export class MachineFeed {
     if (reading.type === 'stroke' && (afresh || !last)) {
       made = this.trail.leadOf(reading, this.derivedStrokes);
     } else if (last) {
-      made = { tMs: reading.tMs - last.tMs, distanceM: Math.max(0, reading.distanceM - last.distanceM) };
+      made = {
+        tMs: reading.tMs - last.tMs,
+        distanceM: Math.max(0, reading.distanceM - last.distanceM),
+      };
       unheard = this.showsUnheardWork(reading, made, speedMps);
-      if (reading.type === 'stroke' && !unheard) made.tMs = Math.min(made.tMs, reading.strokeTimeMs);
+      if (reading.type === 'stroke' && !unheard)
+        made.tMs = Math.min(made.tMs, reading.strokeTimeMs);
     }
 
     this.trail.add(reading, phoneMs);
@@ -59,7 +63,11 @@ export class MachineFeed {
     return { metres: made.distanceM, spanMs: made.tMs, unheardMs: unheard ? made.tMs : 0, kcal };
   }
 
-  private showsUnheardWork(reading: MachineReading, made: Position, speedMps: number | null): boolean {
+  private showsUnheardWork(
+    reading: MachineReading,
+    made: Position,
+    speedMps: number | null,
+  ): boolean {
     if (reading.type === 'stroke') {
       const strokes = reading.seq - (this.countedSeq ?? reading.seq);
       return strokes > 1 && made.tMs <= strokes * STOP_MS;

@@ -39,7 +39,10 @@ export class Odometer {
     const { tMs } = this.course;
     const pausedMs = atMs - tMs - (this.offsetMs ?? Infinity);
     if (pausedMs >= 1) {
-      this.onPause({ tMs: Math.round(tMs), durationMs: Math.round(Math.min(pausedMs, MAX_SESSION_MS)) });
+      this.onPause({
+        tMs: Math.round(tMs),
+        durationMs: Math.round(Math.min(pausedMs, MAX_SESSION_MS)),
+      });
     }
     this.offsetMs = atMs - tMs;
     this.lastStrokeMs = tMs;
@@ -98,7 +101,8 @@ export class Odometer {
 
   /** Whether the last step has run out and no reading is still due that would place its end. */
   hasRunOut(atMs: number): boolean {
-    const awaitsReading = this.clockAt(atMs) - this.course.tMs <= STOP_MS || atMs < this.runsUnheardUntil;
+    const awaitsReading =
+      this.clockAt(atMs) - this.course.tMs <= STOP_MS || atMs < this.runsUnheardUntil;
     return !awaitsReading && this.course.idledTo(this.firmMsAt(atMs)).complete;
   }
 
@@ -115,7 +119,9 @@ export class Odometer {
   private settleAt(tMs: number, atMs: number): void {
     this.course.advance(tMs, this.course.distanceM);
     if (this.owedM === 0) return;
-    this.payOwed(this.course.tMs + Math.max(1, this.timeOwed(this.clockAt(atMs) - this.course.tMs)));
+    this.payOwed(
+      this.course.tMs + Math.max(1, this.timeOwed(this.clockAt(atMs) - this.course.tMs)),
+    );
   }
 
   private payOwed(tMs: number): void {

@@ -21,6 +21,7 @@ export const sessionPlanSchema = z.object({
   userId: z.string().nullable(),
   utcOffsetMin: z.number(),
   weightKg: z.number(),
+  maxHr: z.number(),
   machine: machineSchema.nullable(),
   workout: z.object({ id: idField, name: z.string(), steps: z.array(stepSchema) }).nullable(),
   opponent: opponentSchema.nullable(),
@@ -47,5 +48,7 @@ export type Checkpoint = z.output<typeof checkpointSchema>;
 /** A race is run as a workout of one step. */
 export function stepsOf({ race, workout }: SessionPlan): Step[] {
   if (!race) return workout?.steps ?? [];
-  return [{ kind: 'work', target: race.kind, value: race.value, paceTargetS500: null, spmTarget: null }];
+  return [
+    { kind: 'work', target: race.kind, value: race.value, paceTargetS500: null, spmTarget: null },
+  ];
 }

@@ -43,7 +43,9 @@ export class Recording {
     this.ledger = new Ledger(plan);
     this.feed = new MachineFeed(machine?.wholeMetres ?? false);
     this.timeline = new Timeline(clock.now(), Boolean(race ?? workout), this.apply.bind(this));
-    this.odometer = new Odometer(this.ledger.course, race !== null, (pause) => this.ledger.pauses.push(pause));
+    this.odometer = new Odometer(this.ledger.course, race !== null, (pause) =>
+      this.ledger.pauses.push(pause),
+    );
     this.raceStart = race && clock.now() + race.startWallMs - clock.wall();
   }
 
@@ -52,9 +54,11 @@ export class Recording {
     const { ledger, clock } = this;
     ledger.restore(series, checkpoint);
     this.mode = 'paused';
-    this.startedAt = checkpoint?.startedAt ?? new Date(clock.wall() - ledger.course.tMs).toISOString();
+    this.startedAt =
+      checkpoint?.startedAt ?? new Date(clock.wall() - ledger.course.tMs).toISOString();
     const awayMs = Math.max(0, clock.wall() - (checkpoint?.savedWallMs ?? Infinity));
-    const stoppedAt = this.raceStart === null ? clock.now() - awayMs : this.raceStart + ledger.course.tMs;
+    const stoppedAt =
+      this.raceStart === null ? clock.now() - awayMs : this.raceStart + ledger.course.tMs;
     this.odometer.runFrom(this.timeline.at(stoppedAt));
   }
 
@@ -131,10 +135,9 @@ export class Recording {
     const phase = this.phase();
     const staleInMs = this.lastStroke + STOP_MS - now;
     const reconnectInMs = (this.reconnectUntil ?? now) - now;
-    const changes = [
-      1000 - (tMs % 1000),
-      1000 - ((tMs - shown.stepStart.tMs) % 1000),
-    ].filter(() => phase === 'running' || this.atNow < this.odometer.runsUnheardUntil);
+    const changes = [1000 - (tMs % 1000), 1000 - ((tMs - shown.stepStart.tMs) % 1000)].filter(
+      () => phase === 'running' || this.atNow < this.odometer.runsUnheardUntil,
+    );
     changes.push(1000, staleInMs + 1, reconnectInMs % 1000, (this.raceStart ?? now) - now);
     return {
       phase,
@@ -183,7 +186,9 @@ export class Recording {
       const givesUp = this.raceStart === null && this.clock.now() >= this.reconnectUntil;
       return givesUp ? 'linkLost' : 'reconnecting';
     }
-    return this.mode === 'running' && this.odometer.hasStopped(this.atNow) ? 'autoPaused' : this.mode;
+    return this.mode === 'running' && this.odometer.hasStopped(this.atNow)
+      ? 'autoPaused'
+      : this.mode;
   }
 
   /** Does what the passing of time calls for, and gives the course as it is shown now. */
@@ -191,12 +196,14 @@ export class Recording {
     const { course, heart } = this.ledger;
     this.startRaceWhenDue();
     this.timeline.tick(this.clock.now());
-    const hasRunOut = this.mode === 'running' && !this.timeline.waiting && this.odometer.hasRunOut(this.atNow);
+    const hasRunOut =
+      this.mode === 'running' && !this.timeline.waiting && this.odometer.hasRunOut(this.atNow);
     if (course.complete || hasRunOut) this.finish();
 
     let shown = this.mode === 'running' ? this.odometer.shownAt(this.atNow) : course;
     const slipMs = this.shownMs - shown.tMs;
-    if (this.mode === 'running' && slipMs > 0 && slipMs < CLOCK_SLIP_MS) shown = shown.idledTo(this.shownMs);
+    if (this.mode === 'running' && slipMs > 0 && slipMs < CLOCK_SLIP_MS)
+      shown = shown.idledTo(this.shownMs);
     this.shownMs = shown.tMs;
     heart.cutTo(Math.round(shown.tMs));
     heart.extendTo(Math.round(shown.tMs), this.clock.now());
@@ -204,7 +211,8 @@ export class Recording {
   }
 
   private startRaceWhenDue(): void {
-    if (this.mode !== 'armed' || this.raceStart === null || this.clock.now() < this.raceStart) return;
+    if (this.mode !== 'armed' || this.raceStart === null || this.clock.now() < this.raceStart)
+      return;
     this.runFrom(this.timeline.at(this.raceStart));
   }
 
@@ -220,7 +228,8 @@ export class Recording {
     const isStroke = reading.type === 'stroke';
     const starts = isStroke && this.mode === 'armed' && this.raceStart === null;
     const change = this.feed.take(reading, this.clock.now(), odometer.speedMps, starts);
-    if (starts) this.runFrom(atMs - Math.max(1, Math.min(change.spanMs, this.clock.now() - this.resumed)));
+    if (starts)
+      this.runFrom(atMs - Math.max(1, Math.min(change.spanMs, this.clock.now() - this.resumed)));
     if (change.kcal !== null && this.mode !== 'finished') {
       ledger.machineKcal = (ledger.machineKcal ?? 0) + (this.mode === 'running' ? change.kcal : 0);
     }
@@ -229,7 +238,8 @@ export class Recording {
     const countedMs = atMs - this.countsFrom;
     const metres = change.metres * Math.min(1, roundTo(countedMs / change.spanMs, 1e6));
     const unheardMs = Math.min(change.unheardMs, countedMs);
-    if (metres > 0 && change.spanMs > 0) odometer.speedMps ??= (change.metres / change.spanMs) * 1000;
+    if (metres > 0 && change.spanMs > 0)
+      odometer.speedMps ??= (change.metres / change.spanMs) * 1000;
     if (isStroke) odometer.runsUnheardUntil = Math.min(odometer.runsUnheardUntil, atMs);
     const afterStop = odometer.move({ atMs, metres, isStroke, unheardMs });
 

@@ -53,7 +53,9 @@ export class StrokeLog {
   /** The time of the last whole 500 m. */
   get lastSplitS(): number | null {
     const markM = Math.floor(this.curve.end.distanceM / SPLIT_M) * SPLIT_M;
-    return markM > 0 ? (this.curve.timeAt(markM) - this.curve.timeAt(markM - SPLIT_M)) / 1000 : null;
+    return markM > 0
+      ? (this.curve.timeAt(markM) - this.curve.timeAt(markM - SPLIT_M)) / 1000
+      : null;
   }
 
   powerSince(fromS: number): ChartPoint[] {

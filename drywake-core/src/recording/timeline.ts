@@ -53,7 +53,8 @@ export class Timeline {
 
     if (this.late) {
       this.late.arrivals.push({ reading, phoneMs });
-      if (lagMs < this.late.lagMs - BURST_MS / 3) Object.assign(this.late, { lagMs, sinceMs: phoneMs });
+      if (lagMs < this.late.lagMs - BURST_MS / 3)
+        Object.assign(this.late, { lagMs, sinceMs: phoneMs });
       if (lagMs <= JITTER_MS) this.flush(0);
     } else if (reading.type === 'progress' && reading.tMs === machineMs) {
       if (quietMs <= IDLE_BEAT_MS) this.standingMs += quietMs;

@@ -33,7 +33,10 @@ export class Trail {
       derived && standstill && standstill.tMs >= beganMs - COUNTER_DELAY_MS
         ? { tMs: Math.min(beganMs, standstill.tMs), distanceM: standstill.distanceM }
         : { tMs: beganMs, distanceM: this.distanceAt(beganMs, stroke) };
-    return { tMs: stroke.tMs - began.tMs, distanceM: Math.max(0, stroke.distanceM - began.distanceM) };
+    return {
+      tMs: stroke.tMs - began.tMs,
+      distanceM: Math.max(0, stroke.distanceM - began.distanceM),
+    };
   }
 
   private distanceAt(tMs: number, stroke: MachineStroke): number {

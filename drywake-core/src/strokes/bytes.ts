@@ -25,7 +25,8 @@ export class ChunkWriter {
       this.bytes = larger;
     }
     let rest = integer < 0 ? -2 * integer - 1 : 2 * integer;
-    for (; rest >= 128; rest = Math.floor(rest / 128)) this.bytes[this.length++] = 128 + (rest % 128);
+    for (; rest >= 128; rest = Math.floor(rest / 128))
+      this.bytes[this.length++] = 128 + (rest % 128);
     this.bytes[this.length++] = rest;
   }
 

@@ -9,7 +9,11 @@ export interface Codec<T> {
 }
 
 /** An item as a fixed row of integers, each stored as its change from the row before. */
-function rowCodec<T>(width: number, toRow: (item: T) => number[], toItem: (row: number[]) => T): Codec<T> {
+function rowCodec<T>(
+  width: number,
+  toRow: (item: T) => number[],
+  toItem: (row: number[]) => T,
+): Codec<T> {
   return {
     write(out, item, last) {
       const row = toRow(item);
@@ -19,7 +23,8 @@ function rowCodec<T>(width: number, toRow: (item: T) => number[], toItem: (row: 
       }
     },
     read(from, last) {
-      for (let column = 0; column < width; column++) last[column] = (last[column] ?? 0) + from.read();
+      for (let column = 0; column < width; column++)
+        last[column] = (last[column] ?? 0) + from.read();
       return toItem(last);
     },
   };

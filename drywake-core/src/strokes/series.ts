@@ -68,7 +68,8 @@ export function openSeries(packed: PackedSeries, onDamage?: () => void): Series 
     curveAt(strokeIndex) {
       const index = soundChunks[Math.floor(strokeIndex / ITEMS_PER_CHUNK)];
       if (index === undefined) return [];
-      if (open.index !== index) open = { index, curves: decode(curveCodec, packed.curves[index] ?? '') };
+      if (open.index !== index)
+        open = { index, curves: decode(curveCodec, packed.curves[index] ?? '') };
       return open.curves[strokeIndex % ITEMS_PER_CHUNK] ?? [];
     },
   };

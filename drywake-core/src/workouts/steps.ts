@@ -1,5 +1,5 @@
 import { formatClock, formatCount, formatSpan } from '../format/figures.ts';
-import type { Step, WorkoutItem } from '../model/workout.ts';
+import { countSteps, type Step, type WorkoutItem } from '../model/workout.ts';
 
 export function expandSteps(items: readonly WorkoutItem[]): Step[] {
   return items.flatMap((item) =>
@@ -25,7 +25,10 @@ export function describeStep({ kind, target, value }: Step): string {
 
 /** "2:05 /500 m · 90 spm", or nothing for a step without targets. */
 export function describeTargets({ paceTargetS500, spmTarget }: Step): string {
-  return [paceTargetS500 && `${formatClock(paceTargetS500)} /500 m`, spmTarget && `${spmTarget} spm`]
+  return [
+    paceTargetS500 && `${formatClock(paceTargetS500)} /500 m`,
+    spmTarget && `${spmTarget} spm`,
+  ]
     .filter(Boolean)
     .join(' · ');
 }
@@ -40,4 +43,9 @@ export function describeTotal(items: readonly WorkoutItem[]): string {
     .filter((target) => totals[target] > 0)
     .map((target) => describeAmount(target, totals[target]))
     .join(' + ');
+}
+
+/** "10 steps · 2500 m + 4 min". */
+export function describeWorkout(items: readonly WorkoutItem[]): string {
+  return `${formatCount(countSteps(items), 'step')} · ${describeTotal(items)}`;
 }

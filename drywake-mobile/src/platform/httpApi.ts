@@ -24,7 +24,9 @@ const noContent = z.literal('').transform(() => undefined);
 const refusal = z.object({ statusCode: z.number(), message: z.string() });
 const serverTime = z.object({ now: instantField }).transform(({ now }) => Date.parse(now));
 /** The server has checked each stroke. Doing it again would take a phone a second for each hour. */
-const wholeSession = z.custom<Session>((value) => Array.isArray((value as Session | null)?.strokes));
+const wholeSession = z.custom<Session>((value) =>
+  Array.isArray((value as Session | null)?.strokes),
+);
 
 function orTombstone<T>(item: z.ZodType<T>): z.ZodType<T | Tombstone> {
   return z.union([item, tombstoneSchema]);
@@ -50,7 +52,11 @@ export function httpApi(baseURL: string): Api {
         return reply.parse((await client.request({ method, url, headers, ...request })).data);
       } catch (error) {
         const { response } = error as AxiosError;
-        throw new ApiError(route, response?.status ?? null, refusal.safeParse(response?.data).data?.message);
+        throw new ApiError(
+          route,
+          response?.status ?? null,
+          refusal.safeParse(response?.data).data?.message,
+        );
       }
     };
   }
@@ -72,10 +78,13 @@ export function httpApi(baseURL: string): Api {
             data,
             timeout: TIMEOUT_MS + ('strokes' in data ? data.strokes.length * MS_PER_STROKE : 0),
           }),
-        pullSessions: (since) => send('GET /sessions', pageOf(sessionSummarySchema), { params: { since } }),
-        session: (id) => send('GET /sessions/:id', wholeSession, { id, timeout: DOWNLOAD_TIMEOUT_MS }),
+        pullSessions: (since) =>
+          send('GET /sessions', pageOf(sessionSummarySchema), { params: { since } }),
+        session: (id) =>
+          send('GET /sessions/:id', wholeSession, { id, timeout: DOWNLOAD_TIMEOUT_MS }),
         pushWorkout: (data) => send('POST /workouts', orTombstone(workoutSchema), { data }),
-        pullWorkouts: (since) => send('GET /workouts', pageOf(workoutSchema), { params: { since } }),
+        pullWorkouts: (since) =>
+          send('GET /workouts', pageOf(workoutSchema), { params: { since } }),
         createRace: (data) => send('POST /races', raceSchema, { data }),
         races: () => send('GET /races', z.array(raceSchema)),
         race: (id) => send('GET /races/:id', raceSchema, { id }),

@@ -3,7 +3,11 @@ import type { Stores } from '../stores';
 import { chosenLayout } from '../stores/layoutStore';
 
 /** Puts a metric at `index`. If it is on another tile already, the two change places. */
-export function withTile(tiles: readonly MetricKey[], index: number, metric: MetricKey): MetricKey[] {
+export function withTile(
+  tiles: readonly MetricKey[],
+  index: number,
+  metric: MetricKey,
+): MetricKey[] {
   return tiles.map((tile, at) => (at === index ? metric : tile === metric ? tiles[index]! : tile));
 }
 

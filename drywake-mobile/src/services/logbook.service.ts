@@ -33,7 +33,9 @@ export class LogbookService extends OwnedRows<SessionSummary> {
     private readonly auth: AuthService,
   ) {
     super(
-      new Collection('sessions', sessionSummarySchema, stores.sessions, vault, (slot) => shelf.remove(slot)),
+      new Collection('sessions', sessionSummarySchema, stores.sessions, vault, (slot) =>
+        shelf.remove(slot),
+      ),
       stores,
       serverClock,
     );
@@ -56,7 +58,8 @@ export class LogbookService extends OwnedRows<SessionSummary> {
     const row = this.find(id);
     if (!row) throw new Refusal('That session is no longer in the logbook');
     const stored = await this.shelf.read(row.slot);
-    if (stored || !row.uploaded) return { summary: row.item, series: stored ? this.open(stored) : seriesOf(NO_BODY) };
+    if (stored || !row.uploaded)
+      return { summary: row.item, series: stored ? this.open(stored) : seriesOf(NO_BODY) };
 
     const body = await this.auth
       .call((api) => api.session(id))
@@ -67,7 +70,10 @@ export class LogbookService extends OwnedRows<SessionSummary> {
     return { summary: row.item, series: seriesOf(body) };
   }
 
-  async push(api: AccountApi, { slot, item, uploaded }: StoredRow<SessionSummary>): Promise<SessionSummary | Tombstone> {
+  async push(
+    api: AccountApi,
+    { slot, item, uploaded }: StoredRow<SessionSummary>,
+  ): Promise<SessionSummary | Tombstone> {
     if (item.deleted) return api.pushSession(item);
     const winner = uploaded ? await api.pushSession(item) : null;
     if (winner && !winner.deleted) return winner;

@@ -43,7 +43,9 @@ export class RaceService {
     const race = await this.auth.call((api) => api.joinRace(code));
     await this.timeStart(race);
     const { userId } = this.stores.status.getState();
-    const isOver = race.status === 'finished' || race.entrants.some((each) => each.userId === userId && each.finishedAt);
+    const isOver =
+      race.status === 'finished' ||
+      race.entrants.some((each) => each.userId === userId && each.finishedAt);
     this.stores.race.setState({ ...initialRace, race, stage: isOver ? 'results' : 'lobby' });
     this.watch(race.code);
   }
@@ -84,10 +86,14 @@ export class RaceService {
 
   private countDown({ code, kind, value }: Race, leftMs: number): void {
     if (leftMs <= ARM_BEFORE_MS) {
-      void this.recorder.start({ race: { code, kind, value, startWallMs: this.platform.clock.wall() + leftMs } });
+      void this.recorder.start({
+        race: { code, kind, value, startWallMs: this.platform.clock.wall() + leftMs },
+      });
     }
     if (leftMs <= 0) this.platform.cues.beep();
-    this.stores.race.setState(leftMs > 0 ? { secondsToStart: Math.ceil(leftMs / 1000) } : { stage: 'racing' });
+    this.stores.race.setState(
+      leftMs > 0 ? { secondsToStart: Math.ceil(leftMs / 1000) } : { stage: 'racing' },
+    );
   }
 
   private report(code: string, sinceStartMs: number): void {
@@ -115,6 +121,11 @@ export class RaceService {
 
   private async handIn(code: string, owner: string, result: Position): Promise<void> {
     if (await this.channel?.send({ code, ...result })) return;
-    this.stores.sync.setState(({ lateResults }) => ({ lateResults: [...lateResults.filter((each) => each.code !== code || each.owner !== owner), { code, owner, ...result }] }));
+    this.stores.sync.setState(({ lateResults }) => ({
+      lateResults: [
+        ...lateResults.filter((each) => each.code !== code || each.owner !== owner),
+        { code, owner, ...result },
+      ],
+    }));
   }
 }

@@ -1,4 +1,11 @@
-import { type Page, type Tombstone, type Workout, type WorkoutContent, workoutNameField, workoutSchema } from 'drywake-core';
+import {
+  type Page,
+  type Tombstone,
+  type Workout,
+  type WorkoutContent,
+  workoutNameField,
+  workoutSchema,
+} from 'drywake-core';
 import type { Stores } from '../stores';
 import type { StoredRow } from '../stores/rowStore';
 import type { AccountApi } from '../types/api';
@@ -22,11 +29,21 @@ export class WorkoutService extends OwnedRows<Workout> {
     if (id && this.find(id)) return this.edit(id, content);
     const { userId } = this.stores.status.getState();
     const now = this.serverClock.stamp();
-    return this.add({ ...content, id: this.newId(), userId, createdAt: now, updatedAt: now, deleted: false });
+    return this.add({
+      ...content,
+      id: this.newId(),
+      userId,
+      createdAt: now,
+      updatedAt: now,
+      deleted: false,
+    });
   }
 
   duplicate({ name, items }: Workout): Promise<void> {
-    return this.save(null, { name: workoutNameField.safeParse(`${name} copy`).data ?? name, items });
+    return this.save(null, {
+      name: workoutNameField.safeParse(`${name} copy`).data ?? name,
+      items,
+    });
   }
 
   push(api: AccountApi, { item }: StoredRow<Workout>): Promise<Workout | Tombstone> {

@@ -1,4 +1,10 @@
-import { idField, instantField, profilePatchSchema, profileSchema } from 'drywake-core';
+import {
+  idField,
+  instantField,
+  NEW_PROFILE,
+  profilePatchSchema,
+  profileSchema,
+} from 'drywake-core';
 import { z } from 'zod';
 
 export const accountSchema = z.object({
@@ -28,3 +34,7 @@ export const initialAccount: AccountState = {
   deletion: null,
   clockOffsetMs: 0,
 };
+
+export function displayNameOf({ profile, unsent }: AccountState): string {
+  return { ...NEW_PROFILE, ...profile, ...unsent }.displayName;
+}

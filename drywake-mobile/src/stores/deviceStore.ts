@@ -1,7 +1,7 @@
 import { deviceNameField, instantField, sportField } from 'drywake-core';
 import { z } from 'zod';
 
-const deviceSchema = z.object({
+export const deviceSchema = z.object({
   id: z.string(),
   kind: z.enum(['ergometer', 'hr']),
   name: deviceNameField,

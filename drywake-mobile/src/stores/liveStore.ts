@@ -1,4 +1,13 @@
-import type { ChartPoint, LiveView, Series, SessionPlan, SessionSummary, SidedCurve } from 'drywake-core';
+import {
+  type ChartPoint,
+  describeAmount,
+  formatClock,
+  type LiveView,
+  type Series,
+  type SessionPlan,
+  type SessionSummary,
+  type SidedCurve,
+} from 'drywake-core';
 
 /** Replaced whenever a chart would change. Only the chart that is on screen asks for its data. */
 export interface LiveCharts {
@@ -24,3 +33,10 @@ export const initialLive: LiveState = {
   finished: null,
   note: '',
 };
+
+/** "0:42", "310 m" or "12 strokes". */
+export function stepLeft({ view }: LiveState): string {
+  if (!view?.step) return '';
+  const { step, left } = view.step;
+  return step.target === 'time' ? formatClock(left) : describeAmount(step.target, left);
+}

@@ -23,7 +23,10 @@ export interface RowState<T> {
 export const initialRows: RowState<never> = { loaded: false, rows: [] };
 
 /** The owner's rows and the ownerless ones. */
-export function visibleRows<T extends Synced>(rows: readonly StoredRow<T>[], owner: string | null): Row<T>[] {
+export function visibleRows<T extends Synced>(
+  rows: readonly StoredRow<T>[],
+  owner: string | null,
+): Row<T>[] {
   return rows.filter(
     (row): row is Row<T> => !row.item.deleted && (row.item.userId ?? owner) === owner,
   );
@@ -34,7 +37,14 @@ export function changedRow<T extends Synced>(
   { slot, uploaded }: Pick<Row<T>, 'slot' | 'uploaded'>,
   item: T | Tombstone,
 ): StoredRow<T> {
-  return { slot, item, uploaded, state: item.userId ? 'pending' : 'local', failures: 0, reason: null };
+  return {
+    slot,
+    item,
+    uploaded,
+    state: item.userId ? 'pending' : 'local',
+    failures: 0,
+    reason: null,
+  };
 }
 
 export function syncedRow<T extends Synced>(slot: string, item: T): StoredRow<T> {

@@ -1,7 +1,17 @@
-import { DEFAULT_MAX_HR, DEFAULT_WEIGHT_KG, maxHrField, unitsField, weightField } from 'drywake-core';
+import {
+  DEFAULT_MAX_HR,
+  DEFAULT_WEIGHT_KG,
+  maxHrField,
+  unitsField,
+  weightField,
+} from 'drywake-core';
 import { z } from 'zod';
 
-export const settingsSchema = z.object({ weightKg: weightField, units: unitsField, maxHr: maxHrField });
+export const settingsSchema = z.object({
+  weightKg: weightField,
+  units: unitsField,
+  maxHr: maxHrField,
+});
 
 export type SettingsState = z.output<typeof settingsSchema>;
 

@@ -1,4 +1,4 @@
-import type { Clock, Driver } from 'drywake-core';
+import type { Cancel, Clock, Driver } from 'drywake-core';
 import type { ExportedFile } from 'drywake-core/export';
 import type { Server } from './api';
 import type { Radio } from './radio';
@@ -40,6 +40,8 @@ export interface Platform {
   /** Reports the state soon, and then each change. */
   watchNetwork(listener: (online: boolean) => void): void;
   onForeground(listener: () => void): void;
+  /** Takes over the system's Back button. */
+  takeBack(listener: () => void): Cancel;
   cues: { beep(): void; vibrate(): void };
   /** Keeps the screen on, and the app running behind a lock screen or another app. */
   stayAwake(awake: boolean): Promise<void>;

@@ -9,7 +9,10 @@ export class ApiError extends Refusal {
   readonly status: number | null;
 
   constructor(route: string, status: number | null, message?: string) {
-    super(message ?? (status ? `The server answered with error ${status}` : 'Could not reach the server'));
+    super(
+      message ??
+        (status ? `The server answered with error ${status}` : 'Could not reach the server'),
+    );
     this.route = route;
     this.status = status;
   }

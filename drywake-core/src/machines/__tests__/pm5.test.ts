@@ -5,7 +5,14 @@ import { CurveJoiner, toForceCurve } from '../pm5/forceCurve.ts';
 import { decodePm5Record } from '../pm5/records.ts';
 import { bytesOf, onBench } from './bench.ts';
 
-const STROKE = { elapsedS: 10, distanceM: 40, driveTimeS: 0.7, recoveryTimeS: 2, peakForceLbf: 150, strokeCount: 4 };
+const STROKE = {
+  elapsedS: 10,
+  distanceM: 40,
+  driveTimeS: 0.7,
+  recoveryTimeS: 2,
+  peakForceLbf: 150,
+  strokeCount: 4,
+};
 
 test.each([
   [0x35, false, 'e80300 900100 8c 46 c800 e803 dc05 2003 a00f 0400', STROKE],
@@ -23,7 +30,9 @@ test('a curve is joined from its packets, and dropped after a gap', () => {
   const joiner = new CurveJoiner();
   const [first, second, third] = ['3200 0000 0a00', '3201 6400 3200', '3102 0000'].map(bytesOf);
   expect([first, third].map((packet) => joiner.accept(packet))).toEqual([null, null]);
-  expect(toForceCurve([first, second, third].map((packet) => joiner.accept(packet))[2])).toEqual([44, 445, 222]);
+  expect(toForceCurve([first, second, third].map((packet) => joiner.accept(packet))[2])).toEqual([
+    44, 445, 222,
+  ]);
 });
 
 test('a long curve is resampled, not cut', () => {
@@ -33,15 +42,36 @@ test('a long curve is resampled, not cut', () => {
 
 test('multiplexed strokes count once each and carry on over a new interval', () => {
   const bench = onBench(pm5Driver, [pm5Uuid(0x80)]);
-  const stroke = (seconds, metres, count) => frameOf([[0x35, 1], [seconds * 100, 3], [metres * 10, 3], [0, 1], [70, 1], [0, 4], [0, 4], [count, 2]]);
+  const stroke = (seconds, metres, count) =>
+    frameOf([
+      [0x35, 1],
+      [seconds * 100, 3],
+      [metres * 10, 3],
+      [0, 1],
+      [70, 1],
+      [0, 4],
+      [0, 4],
+      [count, 2],
+    ]);
   for (let interval = 0; interval < 2; interval++) {
     bench.send(1000, stroke(0, 0, 0));
     for (let count = 1; count <= 10; count++) {
       bench.send(1000, stroke(count * 2 - 1, count * 8 - 4, count));
-      bench.send(0, frameOf([[0x36, 1], [0, 3], [200, 2], [0, 2], [count, 2]]));
+      bench.send(
+        0,
+        frameOf([
+          [0x36, 1],
+          [0, 3],
+          [200, 2],
+          [0, 2],
+          [count, 2],
+        ]),
+      );
       bench.send(1000, stroke(count * 2, count * 8, count));
     }
   }
-  expect(bench.all('stroke').map(({ seq, powerW }) => [seq, powerW])).toEqual(Array.from({ length: 20 }, (_, index) => [index + 1, 200]));
+  expect(bench.all('stroke').map(({ seq, powerW }) => [seq, powerW])).toEqual(
+    Array.from({ length: 20 }, (_, index) => [index + 1, 200]),
+  );
   expect(bench.events.at(-1)).toMatchObject({ tMs: 40_000, distanceM: 160 });
 });

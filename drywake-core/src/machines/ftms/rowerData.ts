@@ -1,14 +1,7 @@
 import { type Field, readNumber } from '../fields.ts';
 
 type Name =
-  | 'rateSpm'
-  | 'strokeCount'
-  | 'distanceM'
-  | 'paceS500'
-  | 'powerW'
-  | 'kcal'
-  | 'hrBpm'
-  | 'elapsedS';
+  'rateSpm' | 'strokeCount' | 'distanceM' | 'paceS500' | 'powerW' | 'kcal' | 'hrBpm' | 'elapsedS';
 
 /** A field that the frame lacks is missing. One that it marks as not available is null. */
 export type RowerData = Partial<Record<Name, number | null>>;

@@ -9,7 +9,13 @@ const POLL = '6';
 async function setUp(talk: Conversation, { clock, paddler, onSetup }: DriverHost): Promise<void> {
   const { weightKg, sport } = paddler();
   const boat = sport === 'canoe' ? 2 : 1;
-  const handshake = [2, Math.floor(clock.wall() / 1000), clock.utcOffsetMin(), Math.round(weightKg), boat];
+  const handshake = [
+    2,
+    Math.floor(clock.wall() / 1000),
+    clock.utcOffsetMin(),
+    Math.round(weightKg),
+    boat,
+  ];
   const script = [
     { line: '1', needsReply: true, thenWaitMs: 1000 }, // reset
     { line: '1', needsReply: false, thenWaitMs: 5000 },

@@ -33,7 +33,8 @@ export class LineJoiner {
 export function decodeConsoleRecord(line: string): ConsoleRecord | null {
   const texts = line.split(';');
   const fields = texts.slice(0, RECORD_FIELDS).map(Number);
-  if (fields[0] !== 6 || fields.length < RECORD_FIELDS || !fields.every(Number.isFinite)) return null;
+  if (fields[0] !== 6 || fields.length < RECORD_FIELDS || !fields.every(Number.isFinite))
+    return null;
   return {
     strokeClockMs: fields[1]!,
     paddling: fields[7] === 1,
@@ -49,6 +50,7 @@ export function decodeConsoleRecord(line: string): ConsoleRecord | null {
 export function encodeLine(line: string): Uint8Array[] {
   const bytes = Uint8Array.from(`${line}\r\n`, (letter) => letter.charCodeAt(0));
   const pieces: Uint8Array[] = [];
-  for (let at = 0; at < bytes.length; at += PIECE_BYTES) pieces.push(bytes.slice(at, at + PIECE_BYTES));
+  for (let at = 0; at < bytes.length; at += PIECE_BYTES)
+    pieces.push(bytes.slice(at, at + PIECE_BYTES));
   return pieces;
 }

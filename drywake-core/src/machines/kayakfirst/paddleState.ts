@@ -33,11 +33,14 @@ export class PaddleState {
     this.distance.read(record.distanceM, arrivalMs + this.tMs);
 
     const speedMps = plausible('speedMps', record.speedMps);
-    const rateSpm = (this.rateSpm = plausible('rateSpm', record.rateSpm) ?? (record.paddling ? this.rateSpm : null));
+    const rateSpm = (this.rateSpm =
+      plausible('rateSpm', record.rateSpm) ?? (record.paddling ? this.rateSpm : null));
     // After a stop the clock jumps over it, so only the metres tell how long the paddling took.
     const byDistanceMs = speedMps ? ((this.distance.total - before) / speedMps) * 1000 : 0;
-    const paddledMs = this.wasPaddling && riseMs <= STOP_MS ? riseMs : Math.min(riseMs, byDistanceMs);
-    const count = riseMs > 0 && rateSpm ? Math.max(1, Math.round((paddledMs * rateSpm) / 60_000)) : 0;
+    const paddledMs =
+      this.wasPaddling && riseMs <= STOP_MS ? riseMs : Math.min(riseMs, byDistanceMs);
+    const count =
+      riseMs > 0 && rateSpm ? Math.max(1, Math.round((paddledMs * rateSpm) / 60_000)) : 0;
     this.wasPaddling = record.paddling;
 
     this.strokes.advance({ tMs: this.tMs, distanceM: this.distance.total }, null, count, {
@@ -51,7 +54,10 @@ export class PaddleState {
    * Moves time on, by arrivals while the console's clock stands, and gives that clock's rise.
    * A clock that jumps is garbled, and is ignored. One that stays there has been set anew.
    */
-  private followClock({ strokeClockMs: clockMs, paddling }: ConsoleRecord, arrivalMs: number): number {
+  private followClock(
+    { strokeClockMs: clockMs, paddling }: ConsoleRecord,
+    arrivalMs: number,
+  ): number {
     const last = (this.last ??= { clockMs, arrivalMs, tMs: 0, heard: paddling });
     const jumpMs = clockMs - last.clockMs;
     const waitedMs = arrivalMs - last.arrivalMs;

@@ -41,7 +41,11 @@ export type Pm5Record<Id extends keyof Layouts = keyof Layouts> = {
 }[Id];
 
 /** Null for a record that is cut short or that the app does not read. */
-export function decodePm5Record(id: number, bytes: Uint8Array, multiplexed: boolean): Pm5Record | null {
+export function decodePm5Record(
+  id: number,
+  bytes: Uint8Array,
+  multiplexed: boolean,
+): Pm5Record | null {
   if (!(id in PM5_LAYOUTS)) return null;
   const layouts = multiplexed ? MULTIPLEXED_LAYOUTS : PM5_LAYOUTS;
   const fields = readRecord<string>(bytes, layouts[id as keyof Layouts]);

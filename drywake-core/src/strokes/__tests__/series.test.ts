@@ -19,10 +19,22 @@ const stroke = fc.record({
   forceCurve: fc.array(fc.integer({ min: -1e6, max: 1e6 }), { maxLength: 50 }),
 });
 const many = (item, minLength = 0) => fc.array(item, { minLength, maxLength: 250, size: 'max' });
-const body = (fewest) => fc.record({ strokes: many(stroke, fewest), heartRate: many(fc.option(upTo(300))), pauses: fc.array(fc.record({ tMs: upTo(1e9), durationMs: upTo(1e9) })), steps: fc.constant([]) });
+const body = (fewest) =>
+  fc.record({
+    strokes: many(stroke, fewest),
+    heartRate: many(fc.option(upTo(300))),
+    pauses: fc.array(fc.record({ tMs: upTo(1e9), durationMs: upTo(1e9) })),
+    steps: fc.constant([]),
+  });
 
 test('chunks are lossless, curves and nulls included', () => {
-  fc.assert(fc.property(body(0), (plain) => void expect(bodyOf(openSeries(packSeries(plain)))).toEqual(plain)), { seed: 2, numRuns: 30 });
+  fc.assert(
+    fc.property(
+      body(0),
+      (plain) => void expect(bodyOf(openSeries(packSeries(plain)))).toEqual(plain),
+    ),
+    { seed: 2, numRuns: 30 },
+  );
 });
 
 test('one wrong character costs its chunk only, and is noticed', () => {

@@ -44,7 +44,11 @@ export class AuthService {
   }
 
   async signOut(): Promise<void> {
-    if (this.token) this.server.api.as(this.token).logout().catch(() => undefined);
+    if (this.token)
+      this.server.api
+        .as(this.token)
+        .logout()
+        .catch(() => undefined);
     await this.forgetToken(false);
   }
 
@@ -76,6 +80,8 @@ export class AuthService {
     this.token = null;
     this.stores.account.setState({ email: null, unsent: null });
     this.stores.status.setState({ userId: null, signInExpired, attaching: new Set() });
-    await this.platform.secret.write(null).catch(() => this.platform.report({ code: 'token-not-erased' }));
+    await this.platform.secret
+      .write(null)
+      .catch(() => this.platform.report({ code: 'token-not-erased' }));
   }
 }

@@ -41,6 +41,9 @@ export class DeletionService {
     await this.sync.disown(deletion.owner, choice);
     const wasLastOwner = profile?.userId === deletion.owner;
     if (wasLastOwner && choice === 'erase') settings.setState(initialSettings);
-    account.setState({ deletion: { ...deletion, state: 'settled' }, profile: wasLastOwner ? null : profile });
+    account.setState({
+      deletion: { ...deletion, state: 'settled' },
+      profile: wasLastOwner ? null : profile,
+    });
   }
 }

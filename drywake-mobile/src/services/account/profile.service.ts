@@ -19,13 +19,16 @@ export class ProfileService {
       ([name, value]) => value !== undefined && value !== before[name as keyof ProfilePatch],
     );
     this.stores.settings.setState(settings);
-    if (changed.length > 0) this.stores.account.setState({ unsent: { ...unsent, ...Object.fromEntries(changed) } });
+    if (changed.length > 0)
+      this.stores.account.setState({ unsent: { ...unsent, ...Object.fromEntries(changed) } });
   }
 
   async exchange(): Promise<void> {
     const { account, settings } = this.stores;
     const { unsent } = account.getState();
-    const profile = await this.auth.call((api) => (unsent ? api.updateProfile(unsent) : api.profile()));
+    const profile = await this.auth.call((api) =>
+      unsent ? api.updateProfile(unsent) : api.profile(),
+    );
     if (account.getState().unsent !== unsent) return;
     account.setState({ profile, unsent: null });
     settings.setState({ weightKg: profile.weightKg, units: profile.units });

@@ -47,7 +47,9 @@ export class LinkService {
   get machine(): Machine | null {
     const device = preferredDevice(this.stores.devices.getState(), 'ergometer');
     const traits = this.lines.ergometer?.driver?.traits;
-    return device && traits ? { name: device.name, sport: device.sport ?? 'kayak', ...traits } : null;
+    return device && traits
+      ? { name: device.name, sport: device.sport ?? 'kayak', ...traits }
+      : null;
   }
 
   start(): void {
@@ -139,7 +141,11 @@ export class LinkService {
   }
 
   /** The driver follows from the machine's characteristics, so it is opened at the first link. */
-  private ergometerReader(device: Device, emit: (event: MachineEvent) => void, onDriver: (driver: Driver) => void): MachineReader {
+  private ergometerReader(
+    device: Device,
+    emit: (event: MachineEvent) => void,
+    onDriver: (driver: Driver) => void,
+  ): MachineReader {
     let reader: MachineReader | undefined;
     return {
       attach: async (link) => {

@@ -40,7 +40,9 @@ export class ScanService {
 
   private reconcile(): void {
     const { link, scan } = this.stores;
-    const scanning = Boolean(this.wanted && link.getState().radio === 'ready' && !scan.getState().pairingId);
+    const scanning = Boolean(
+      this.wanted && link.getState().radio === 'ready' && !scan.getState().pairingId,
+    );
     if (scanning === (this.stop !== null)) return;
     this.stop?.();
     this.stop = scanning ? this.run() : null;
@@ -50,7 +52,8 @@ export class ScanService {
   private run(): Cancel {
     const { radio, clock, drivers } = this.platform;
     const known = [...drivers.map((driver) => driver.advertises), HEART_RATE.service];
-    const allowedMs = (this.startsMs.at(-ANDROID_LIMIT.starts) ?? -Infinity) + ANDROID_LIMIT.withinMs;
+    const allowedMs =
+      (this.startsMs.at(-ANDROID_LIMIT.starts) ?? -Infinity) + ANDROID_LIMIT.withinMs;
     let stopRadio: Cancel | undefined;
     const sort = (): void => {
       cancelTimer = clock.after(SORT_EVERY_MS, sort);
@@ -58,7 +61,9 @@ export class ScanService {
     };
     let cancelTimer = clock.after(Math.max(0, allowedMs - clock.now()), () => {
       this.startsMs = [...this.startsMs.slice(-ANDROID_LIMIT.starts), clock.now()];
-      stopRadio = radio.scan(this.wanted?.everything ? null : known, (sighting) => this.note(sighting));
+      stopRadio = radio.scan(this.wanted?.everything ? null : known, (sighting) =>
+        this.note(sighting),
+      );
       cancelTimer = clock.after(SORT_EVERY_MS, sort);
     });
     return () => {

@@ -10,7 +10,11 @@ import {
 import type { Stores } from '../../stores';
 
 /** Reads a heart-rate strap into the link store, and hands each reading on. */
-export function strapReader(clock: Clock, store: Stores['link'], onBpm: (bpm: number | null) => void): MachineReader {
+export function strapReader(
+  clock: Clock,
+  store: Stores['link'],
+  onBpm: (bpm: number | null) => void,
+): MachineReader {
   let cancelStale: Cancel | undefined;
 
   function hear(strapBpm: number | null): void {

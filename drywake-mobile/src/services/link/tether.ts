@@ -61,6 +61,8 @@ export class Tether {
       this.host.onChange(false);
     }
     this.cancelRetry?.();
-    this.cancelRetry = this.host.clock.after(RETRY_MS[this.failures++] ?? RETRY_MS.at(-1)!, () => this.nudge());
+    this.cancelRetry = this.host.clock.after(RETRY_MS[this.failures++] ?? RETRY_MS.at(-1)!, () =>
+      this.nudge(),
+    );
   }
 }

@@ -65,7 +65,8 @@ export class Journal {
       const mark = `${checkpoint.tMs} ${checkpoint.distanceM} ${JSON.stringify(note)}`;
       const entries = seriesEntries(plan.id, series, this.written?.series ?? null);
       if (plan !== this.written?.plan) entries.unshift([PLAN, JSON.stringify(plan)]);
-      if (mark !== this.written?.mark) entries.push([MARK, JSON.stringify({ ...checkpoint, note })]);
+      if (mark !== this.written?.mark)
+        entries.push([MARK, JSON.stringify({ ...checkpoint, note })]);
       await this.vault.write(entries);
       this.written = { plan, series, mark };
     });

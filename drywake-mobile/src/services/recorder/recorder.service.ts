@@ -63,14 +63,18 @@ export class RecorderService {
     const chase = opponent ? await this.chaseOf(opponent) : null;
     const { live, link, settings, status } = this.stores;
     if (live.getState().stage !== 'idle') return;
-    if (!race && !link.getState().connected.ergometer) throw new Refusal('Connect your ergometer first');
+    if (!race && !link.getState().connected.ergometer)
+      throw new Refusal('Connect your ergometer first');
     const plan: SessionPlan = {
       id: this.platform.newId(),
       userId: status.getState().userId,
       utcOffsetMin: this.platform.clock.utcOffsetMin(),
       weightKg: settings.getState().weightKg,
+      maxHr: settings.getState().maxHr,
       machine: this.link.machine,
-      workout: workout ? { id: workout.id, name: workout.name, steps: expandSteps(workout.items) } : null,
+      workout: workout
+        ? { id: workout.id, name: workout.name, steps: expandSteps(workout.items) }
+        : null,
       opponent: opponent ?? null,
       race: race ?? null,
     };
@@ -96,7 +100,8 @@ export class RecorderService {
   }
 
   resume(): void {
-    if (this.stores.live.getState().stage === 'recovered') this.stores.live.setState({ stage: 'live' });
+    if (this.stores.live.getState().stage === 'recovered')
+      this.stores.live.setState({ stage: 'live' });
     this.tell((recording) => recording.resume());
   }
 
@@ -175,7 +180,9 @@ export class RecorderService {
     if (view.phase === 'finished') return this.conclude(recording, note);
 
     const { strokeCount, tMs } = view.figures;
-    const redraw = strokeCount !== before?.figures.strokeCount || Math.abs(tMs - this.chartedMs) >= IDLE_CHART_MS;
+    const redraw =
+      strokeCount !== before?.figures.strokeCount ||
+      Math.abs(tMs - this.chartedMs) >= IDLE_CHART_MS;
     if (redraw) this.chartedMs = tMs;
     live.setState({ plan, view, charts: redraw ? chartsAt(recording, tMs) : charts });
     this.journal.keepUp(recording, null);

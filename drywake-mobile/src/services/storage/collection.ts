@@ -70,8 +70,12 @@ export class Collection<T extends Synced> {
     });
     const prefix = this.keyOf('');
     const [index] = await this.vault.readJson([this.name], indexSchema);
-    const slots = index ?? (await this.vault.keysUnder(prefix)).map((key) => key.slice(prefix.length));
-    const rows = await this.vault.readJson(slots.map((slot) => this.keyOf(slot)), rowSchema);
+    const slots =
+      index ?? (await this.vault.keysUnder(prefix)).map((key) => key.slice(prefix.length));
+    const rows = await this.vault.readJson(
+      slots.map((slot) => this.keyOf(slot)),
+      rowSchema,
+    );
     this.unreadSlots = slots.filter((_, at) => !rows[at]);
     this.publish(new Map(rows.flatMap((row) => (row ? [[row.slot, row]] : []))));
   }

@@ -14,13 +14,18 @@ function keyOf(slot: string, part: string): string {
  * What to write so that a slot that holds `stored` holds `series`. Chunks change only at a track's
  * end, and the counts come last, so they never name a chunk that is not there.
  */
-export function seriesEntries(slot: string, series: PackedSeries, stored: PackedSeries | null): Entry[] {
+export function seriesEntries(
+  slot: string,
+  series: PackedSeries,
+  stored: PackedSeries | null,
+): Entry[] {
   const entries: Entry[] = [];
   for (const track of TRACKS) {
     const chunks = series[track];
     let from = chunks.length;
     while (from > 0 && chunks[from - 1] !== stored?.[track][from - 1]) from--;
-    for (; from < chunks.length; from++) entries.push([keyOf(slot, `${track}/${from}`), chunks[from]!]);
+    for (; from < chunks.length; from++)
+      entries.push([keyOf(slot, `${track}/${from}`), chunks[from]!]);
   }
   if (series.steps.length !== (stored?.steps.length ?? 0)) {
     entries.push([keyOf(slot, 'steps'), JSON.stringify(series.steps)]);
@@ -44,7 +49,10 @@ export class SeriesShelf {
       this.vault.readJson([keyOf(slot, 'steps')], stepsSchema),
       ...keys.map((ofTrack) => this.vault.read(ofTrack)),
     ]);
-    const chunks = TRACKS.map((track, index) => [track, tracks[index]!.map((chunk) => chunk ?? '')]);
+    const chunks = TRACKS.map((track, index) => [
+      track,
+      tracks[index]!.map((chunk) => chunk ?? ''),
+    ]);
     return { ...(Object.fromEntries(chunks) as Record<Track, string[]>), steps: steps ?? [] };
   }
 

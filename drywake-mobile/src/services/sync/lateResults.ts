@@ -5,7 +5,11 @@ import type { AuthService } from '../account/auth.service';
 const REFUSED_FOR_GOOD = [400, 403, 404];
 
 /** Sends the race results that the socket could not deliver. */
-export async function sendLateResults(store: Stores['sync'], auth: AuthService, owner: string): Promise<void> {
+export async function sendLateResults(
+  store: Stores['sync'],
+  auth: AuthService,
+  owner: string,
+): Promise<void> {
   for (const result of store.getState().lateResults) {
     if (result.owner !== owner) continue;
     const { code, distanceM, tMs } = result;
@@ -14,6 +18,8 @@ export async function sendLateResults(store: Stores['sync'], auth: AuthService, 
     } catch (error) {
       if (!REFUSED_FOR_GOOD.includes(statusOf(error) ?? 0)) throw error;
     }
-    store.setState(({ lateResults }) => ({ lateResults: lateResults.filter((each) => each !== result) }));
+    store.setState(({ lateResults }) => ({
+      lateResults: lateResults.filter((each) => each !== result),
+    }));
   }
 }

@@ -18,21 +18,31 @@ export abstract class OwnedRows<T extends Synced> {
 
   find(id: string): Row<T> | undefined {
     const owner = this.stores.account.getState().profile?.userId ?? null;
-    return visibleRows(this.collection.store.getState().rows, owner).find(({ item }) => item.id === id);
+    return visibleRows(this.collection.store.getState().rows, owner).find(
+      ({ item }) => item.id === id,
+    );
   }
 
   /** An item that is made on this phone has its id for its slot. */
   add(item: T): Promise<void> {
     const stamped = { ...item, updatedAt: this.serverClock.stamp() };
-    return this.collection.change(() => [[item.id, changedRow({ slot: item.id, uploaded: false }, stamped)]]);
+    return this.collection.change(() => [
+      [item.id, changedRow({ slot: item.id, uploaded: false }, stamped)],
+    ]);
   }
 
   edit(id: string, patch: Partial<T>): Promise<void> {
-    return this.replace(id, (item) => ({ ...item, ...patch, updatedAt: this.serverClock.stamp(item.updatedAt) }));
+    return this.replace(id, (item) => ({
+      ...item,
+      ...patch,
+      updatedAt: this.serverClock.stamp(item.updatedAt),
+    }));
   }
 
   remove(id: string): Promise<void> {
-    return this.replace(id, (item) => (item.userId ? tombstoneOf(item, this.serverClock.now()) : null));
+    return this.replace(id, (item) =>
+      item.userId ? tombstoneOf(item, this.serverClock.now()) : null,
+    );
   }
 
   /** Puts a failed row back in the queue. */

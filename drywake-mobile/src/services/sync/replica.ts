@@ -49,7 +49,9 @@ export class Replica<T extends Synced> {
     await this.source.collection.loaded;
     for (const { slot } of this.queueOf(pass.owner)) {
       const row = this.source.collection.get(slot);
-      const isDue = row?.state === 'pending' && (this.dueMs.get(row.item) ?? -Infinity) <= this.platform.clock.now();
+      const isDue =
+        row?.state === 'pending' &&
+        (this.dueMs.get(row.item) ?? -Infinity) <= this.platform.clock.now();
       if (isDue && pass.mayGoOn()) await this.upload(row, pass);
     }
   }
@@ -57,7 +59,7 @@ export class Replica<T extends Synced> {
   async pull({ owner, mayGoOn }: Pass): Promise<void> {
     const { collection } = this.source;
     const key = `${collection.name} ${owner}`;
-    for (let more = true; more && mayGoOn(); ) {
+    for (let more = true; more && mayGoOn();) {
       const since = this.cursors.getState().cursors[key];
       const page = await this.auth.call((api) => this.source.pull(api, since));
       if (page.items.length === 0) return;
@@ -81,8 +83,14 @@ export class Replica<T extends Synced> {
     return rows.filter(({ state, item }) => state === 'pending' && item.userId === owner);
   }
 
-  private merge(items: (T | Tombstone)[], rows: readonly StoredRow<T>[], owner: string): Change<T>[] {
-    const mine = new Map(rows.filter(({ item }) => item.userId === owner).map((row) => [row.item.id, row]));
+  private merge(
+    items: (T | Tombstone)[],
+    rows: readonly StoredRow<T>[],
+    owner: string,
+  ): Change<T>[] {
+    const mine = new Map(
+      rows.filter(({ item }) => item.userId === owner).map((row) => [row.item.id, row]),
+    );
     return items.flatMap((item): Change<T>[] => {
       const row = mine.get(item.id);
       if (row && row.state !== 'synced' && !supersedes(item, row.item)) return [];
@@ -104,18 +112,23 @@ export class Replica<T extends Synced> {
       });
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
-      await collection.changeOne(sent.slot, (row) => (row.item === sent.item ? this.failed(row, error, pass) : row));
+      await collection.changeOne(sent.slot, (row) =>
+        row.item === sent.item ? this.failed(row, error, pass) : row,
+      );
     }
   }
 
   private failed(row: StoredRow<T>, error: ApiError, pass: Pass): StoredRow<T> {
     const counts = isFinal(error) || !pass.forgives();
     const failures = row.failures + Number(counts);
-    const waitMs = counts ? (BACK_OFF_MIN[failures - 1] ?? BACK_OFF_MIN.at(-1)!) * 60_000 : QUICK_RETRY_MS;
+    const waitMs = counts
+      ? (BACK_OFF_MIN[failures - 1] ?? BACK_OFF_MIN.at(-1)!) * 60_000
+      : QUICK_RETRY_MS;
     this.dueMs.set(row.item, this.platform.clock.now() + waitMs);
     // A deleted row has no Retry button, so it is never given up on.
     const givesUp = !row.item.deleted && (isFinal(error) || failures >= MAX_FAILURES);
-    if (givesUp) this.platform.report({ code: 'upload-failed', route: error.route, status: error.status });
+    if (givesUp)
+      this.platform.report({ code: 'upload-failed', route: error.route, status: error.status });
     return { ...row, failures, reason: error.message, state: givesUp ? 'failed' : 'pending' };
   }
 }

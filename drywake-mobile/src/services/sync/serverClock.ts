@@ -29,7 +29,9 @@ export class ServerClock {
       const tookMs = clock.now() - sentMs;
       if (tookMs < best.tookMs) best = { tookMs, offsetMs: serverMs - sentMs - tookMs / 2 };
     }
-    this.account.setState({ clockOffsetMs: Math.round(best.offsetMs + clock.now() - clock.wall()) });
+    this.account.setState({
+      clockOffsetMs: Math.round(best.offsetMs + clock.now() - clock.wall()),
+    });
     return best.offsetMs;
   }
 }

@@ -34,7 +34,8 @@ export class SyncService {
       if (now.online && !before.online) this.onlineSinceMs = this.clock.now();
       if (now.online !== before.online || now.userId !== before.userId) this.wake();
     });
-    for (const store of [sessions, workouts, scene, account, sync]) store.subscribe(() => this.plan());
+    for (const store of [sessions, workouts, scene, account, sync])
+      store.subscribe(() => this.plan());
     this.onlineSinceMs = this.clock.now();
     this.wake();
   }
@@ -65,7 +66,8 @@ export class SyncService {
 
   /** Leaves nothing under the id of an owner whose account is gone. */
   async disown(owner: string, rows: 'erase' | 'keep'): Promise<void> {
-    for (const replica of this.replicas) await replica.handOver(owner, rows === 'keep' ? { owner: null } : rows);
+    for (const replica of this.replicas)
+      await replica.handOver(owner, rows === 'keep' ? { owner: null } : rows);
     this.stores.sync.setState(({ cursors, lateResults }) => ({
       cursors: Object.fromEntries(Object.entries(cursors).filter(([key]) => !key.endsWith(owner))),
       lateResults: lateResults.filter((result) => result.owner !== owner),
@@ -84,8 +86,12 @@ export class SyncService {
     if (!owner || this.inTurn.activeCount + this.inTurn.pendingCount > 0) return;
     const { account, sync } = this.stores;
     const hasErrand =
-      this.wantsPull || account.getState().unsent || sync.getState().lateResults.some((each) => each.owner === owner);
-    const dueMs = hasErrand ? -Infinity : Math.min(...this.replicas.map((each) => each.nextDueMs(owner)));
+      this.wantsPull ||
+      account.getState().unsent ||
+      sync.getState().lateResults.some((each) => each.owner === owner);
+    const dueMs = hasErrand
+      ? -Infinity
+      : Math.min(...this.replicas.map((each) => each.nextDueMs(owner)));
     if (dueMs === Infinity) return;
     const waitMs = Math.max(0, Math.max(dueMs, this.notBeforeMs) - this.clock.now());
     this.cancelTimer = this.clock.after(waitMs, () => void this.run().catch(() => undefined));
@@ -99,7 +105,8 @@ export class SyncService {
         return this.pass();
       });
     } catch (error) {
-      this.notBeforeMs = this.clock.now() + (this.forgives() ? QUICK_RETRY_MS : FAILED_PASS_WAIT_MS);
+      this.notBeforeMs =
+        this.clock.now() + (this.forgives() ? QUICK_RETRY_MS : FAILED_PASS_WAIT_MS);
       throw error;
     } finally {
       this.clock.after(0, () => this.plan());
@@ -107,19 +114,27 @@ export class SyncService {
   }
 
   private forgives(): boolean {
-    return !this.stores.status.getState().online || this.clock.now() - this.onlineSinceMs < FRESH_NETWORK_MS;
+    return (
+      !this.stores.status.getState().online ||
+      this.clock.now() - this.onlineSinceMs < FRESH_NETWORK_MS
+    );
   }
 
   /** One errand that fails does not hold up the others. */
   private async pass(): Promise<void> {
     const owner = this.activeOwner;
     if (!owner) return;
-    const pass: Pass = { owner, mayGoOn: () => this.activeOwner === owner, forgives: () => this.forgives() };
+    const pass: Pass = {
+      owner,
+      mayGoOn: () => this.activeOwner === owner,
+      forgives: () => this.forgives(),
+    };
     const pulls = this.wantsPull;
     const errands = [
       () => sendLateResults(this.stores.sync, this.auth, owner),
       ...this.replicas.map((replica) => () => replica.push(pass)),
-      () => (pulls ? this.pull(pass) : this.stores.account.getState().unsent && this.profile.exchange()),
+      () =>
+        pulls ? this.pull(pass) : this.stores.account.getState().unsent && this.profile.exchange(),
     ];
     this.wantsPull = false;
     const failures: unknown[] = [];

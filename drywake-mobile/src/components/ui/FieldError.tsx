@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+import { AppText } from './AppText';
+
+export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  return message ? (
+    <AppText role="alert" variant="caption" tone="danger">
+      {message}
+    </AppText>
+  ) : null;
+}

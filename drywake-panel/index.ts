@@ -1,0 +1,3 @@
+import './src/withoutEval';
+import 'drywake-mobile/global.css';
+import 'expo-router/entry';

@@ -1,0 +1,3 @@
+const shared = require('drywake-mobile/config/tailwind');
+
+module.exports = { ...shared, content: [...shared.content, `${__dirname}/src/**/*.tsx`] };

@@ -33,7 +33,7 @@ export interface Simulation {
   diskFull: boolean;
   flightMode: boolean;
   setFlightMode(on: boolean): void;
-  cues: { name: string; atMs: number }[];
+  cues: string[];
   faults: Fault[];
 }
 
@@ -46,7 +46,7 @@ export function createSimulation({ apiUrl, skewMs = 0 }: DevSettings): Simulatio
   let reportNetwork: (() => void) | undefined;
 
   function cue(name: keyof Platform['cues']): void {
-    simulation.cues.push({ name, atMs: clock.now() });
+    simulation.cues.push(name);
     realCues[name]();
   }
 

@@ -54,8 +54,8 @@ module.exports = {
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
     ['react-native-ble-plx', { neverForLocation: true }],
-    own('plugins/withRecordingService.js'),
-    own('plugins/withStorageCap.js'),
+    own('plugins/withRecordingService.cjs'),
+    own('plugins/withStorageCap.cjs'),
     ...(googleServicesFile
       ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
       : []),

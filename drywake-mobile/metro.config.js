@@ -1,1 +1,0 @@
-module.exports = require('./shared-metro.config')(__dirname);

@@ -33,6 +33,10 @@ module.exports = {
       'READ_EXTERNAL_STORAGE',
       'WRITE_EXTERNAL_STORAGE',
       'RECORD_AUDIO',
+      // Gradle merges these in from netinfo and androidx.biometric, for features the app does not call.
+      'ACCESS_WIFI_STATE',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
     ].map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: own('assets/favicon.png') },

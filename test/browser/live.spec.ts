@@ -191,3 +191,12 @@ test('Profile renames and forgets devices, and takes weight and units signed out
   await app.tab('Train');
   await expect(app.button('Start')).toBeDisabled();
 });
+
+test('the metric sheet stays open when the device rotates', async ({ app }) => {
+  await app.sitDown();
+  await app.start();
+  await app.all('tile-calories').click({ delay: 900 });
+  await app.page.setViewportSize({ width: 915, height: 412 });
+  await expect.poll(async () => (await app.all('phase').boundingBox()).x).toBeGreaterThan(500);
+  await expect(app.heading('Show on this tile')).toBeVisible();
+});

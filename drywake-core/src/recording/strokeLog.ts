@@ -58,15 +58,26 @@ export class StrokeLog {
       : null;
   }
 
-  powerSince(fromS: number): ChartPoint[] {
+  /** Returns one point per stroke since `fromS`, and a null point at each gap longer than STOP_MS. */
+  getPowerTrend(fromS: number): ChartPoint[] {
     const points: ChartPoint[] = [];
-    let previousMs = Infinity;
-    for (const { tMs, powerW } of this.recent) {
-      if (tMs < fromS * 1000) continue;
-      if (tMs - previousMs > STOP_MS) points.push([previousMs / 1000, null]);
-      points.push([tMs / 1000, powerW]);
-      previousMs = tMs;
-    }
+    this.recent.forEach((stroke, index) => {
+      if (stroke.tMs < fromS * 1000) return;
+      const previous = this.recent[index - 1] ?? stroke;
+      const followsGap = stroke.tMs - previous.tMs > STOP_MS;
+      if (followsGap) points.push([previous.tMs / 1000, null]);
+      points.push([
+        stroke.tMs / 1000,
+        followsGap ? stroke.powerW : getCyclePower(stroke, previous),
+      ]);
+    });
     return points;
   }
+}
+
+/** Averages a left and a right stroke, so that an imbalance does not oscillate in the trend chart. */
+function getCyclePower(stroke: StrokeRow, previous: StrokeRow): number | null {
+  if (stroke.side === previous.side || stroke.powerW === null || previous.powerW === null)
+    return stroke.powerW;
+  return (stroke.powerW + previous.powerW) / 2;
 }

@@ -11,7 +11,7 @@ import { Button } from '../../components/ui/Button';
 import { NotFound } from '../../components/ui/NotFound';
 import { Screen } from '../../components/ui/Screen';
 import { DELETE_SESSION } from '../../constants/questions';
-import { useApp, useSlice } from '../../hooks/useApp';
+import { useApp } from '../../hooks/useApp';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useLoaded } from '../../hooks/useLoaded';

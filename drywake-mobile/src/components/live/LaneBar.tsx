@@ -50,16 +50,14 @@ export function LaneBar({
   sameLane = false,
 }: Props): ReactNode {
   return (
-    <View testID="lane" className={`${SURFACE} gap-1 px-3 pb-2 pt-1`}>
+    <View testID="lane" className={`${SURFACE} px-3 pb-2 pt-1`}>
+      <AppText variant="tag" maxFontSizeMultiplier={1}>
+        {name}
+      </AppText>
       <View className="flex-row items-center gap-2">
-        <View className="flex-1">
-          <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1}>
-            {name}
-          </AppText>
-          <AppText variant="small" tone="soft" maxFontSizeMultiplier={1}>
-            {detail}
-          </AppText>
-        </View>
+        <AppText variant="small" tone="soft" maxFontSizeMultiplier={1} className="flex-1">
+          {detail}
+        </AppText>
         <AppText
           testID="gap-metres"
           variant="title"

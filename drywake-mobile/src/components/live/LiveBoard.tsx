@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { useSlice } from '../../hooks/useApp';
+import { useApp, useSlice } from '../../hooks/useApp';
+import { chosenLayout } from '../../stores/layoutStore';
 import { hasRadioProblem, RadioBanner } from '../devices/RadioBanner';
+import { MetricSheet } from '../layouts/MetricSheet';
 import { StorageBanner } from '../logbook/StorageBanner';
 import type { Size } from '../ui/Measured';
 import { Challenge } from './Challenge';
@@ -12,38 +14,43 @@ import { TileGrid } from './TileGrid';
 
 const TABLET_DP = 560;
 
-/** Arranges Live for the room it has. Nothing scrolls, so on a phone a banner takes the chart's place. */
+/** Lays out Live within `width` and `height`. It never scrolls, so on a phone a banner replaces the chart. */
 export function LiveBoard({ width, height }: Size): ReactNode {
-  const radioFails = useSlice('link', ({ radio }) => hasRadioProblem(radio));
-  const storageFails = useSlice('status', ({ storageFailing }) => storageFailing);
+  const { layouts } = useApp();
+  const { tiles } = useSlice('layouts', chosenLayout);
+  const hasRadioError = useSlice('link', ({ radio }) => hasRadioProblem(radio));
+  const hasStorageError = useSlice('status', ({ storageFailing }) => storageFailing);
+  // TileGrid remounts on rotation, so the state of its sheet is kept here.
+  const [editedTileIndex, setEditedTileIndex] = useState<number | null>(null);
   const isWide = width > height;
   const isTablet = Math.min(width, height) >= TABLET_DP;
-  const charts = (
-    <>
-      <RadioBanner brief />
-      <StorageBanner brief />
-      {(isTablet || !(radioFails || storageFails)) && (
-        <ChartDeck spread={isTablet ? (isWide ? 'stacked' : 'sideBySide') : 'one'} />
-      )}
-    </>
-  );
 
   return (
     <View className={`flex-1 gap-2 ${isWide ? 'flex-row' : ''}`}>
-      {isWide && <TileGrid shape="wide" />}
+      {isWide && <TileGrid shape="wide" onTileLongPress={setEditedTileIndex} />}
       <View className="gap-2" style={isWide ? { width: Math.max(280, width * 0.36) } : { height }}>
         <PhaseBar />
         <Challenge />
         {!isWide && (
           <View style={{ flex: 2.6 }}>
-            <TileGrid shape="tall" />
+            <TileGrid shape="tall" onTileLongPress={setEditedTileIndex} />
           </View>
         )}
-        {charts}
+        <RadioBanner brief />
+        <StorageBanner brief />
+        {isTablet && <ChartDeck spread={isWide ? 'stacked' : 'sideBySide'} />}
+        {!isTablet && !hasRadioError && !hasStorageError && <ChartDeck spread="one" />}
         <View className="mt-auto">
           <LiveControls />
         </View>
       </View>
+      {editedTileIndex !== null && (
+        <MetricSheet
+          chosen={tiles[editedTileIndex]}
+          onChoose={(metric) => layouts.setTile(editedTileIndex, metric)}
+          onClose={() => setEditedTileIndex(null)}
+        />
+      )}
     </View>
   );
 }

@@ -5,6 +5,6 @@ export function chartsAt({ ledger: { log, heart } }: Recording, tMs: number): Li
   const fromS = tMs / 1000 - TREND_S;
   return {
     force: () => ({ latest: log.latestCurves, averages: log.averages.curves }),
-    trend: () => ({ fromS, power: log.powerSince(fromS), heartRate: heart.since(fromS) }),
+    trend: () => ({ fromS, power: log.getPowerTrend(fromS), heartRate: heart.since(fromS) }),
   };
 }

@@ -2,7 +2,7 @@ import { supersedes, type Synced, type Tombstone } from 'drywake-core';
 import type { Stores } from '../../stores';
 import { changedRow, type StoredRow, syncedRow } from '../../stores/rowStore';
 import type { Platform } from '../../types/platform';
-import { ApiError } from '../../utils/errors';
+import { ApiError, messageOf } from '../../utils/errors';
 import type { AuthService } from '../account/auth.service';
 import type { Change } from '../storage/collection';
 import type { OwnedRows } from './ownedRows';
@@ -113,22 +113,22 @@ export class Replica<T extends Synced> {
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       await collection.changeOne(sent.slot, (row) =>
-        row.item === sent.item ? this.failed(row, error, pass) : row,
+        row.item === sent.item ? this.recordFailure(row, error, pass) : row,
       );
     }
   }
 
-  private failed(row: StoredRow<T>, error: ApiError, pass: Pass): StoredRow<T> {
-    const counts = isFinal(error) || !pass.forgives();
-    const failures = row.failures + Number(counts);
-    const waitMs = counts
+  private recordFailure(row: StoredRow<T>, error: ApiError, pass: Pass): StoredRow<T> {
+    const isCounted = isFinal(error) || !pass.forgives();
+    const failures = row.failures + Number(isCounted);
+    const retryDelayMs = isCounted
       ? (BACK_OFF_MIN[failures - 1] ?? BACK_OFF_MIN.at(-1)!) * 60_000
       : QUICK_RETRY_MS;
-    this.dueMs.set(row.item, this.platform.clock.now() + waitMs);
-    // A deleted row has no Retry button, so it is never given up on.
-    const givesUp = !row.item.deleted && (isFinal(error) || failures >= MAX_FAILURES);
-    if (givesUp)
+    this.dueMs.set(row.item, this.platform.clock.now() + retryDelayMs);
+    // A tombstone has no Retry button, so its automatic retries are unlimited.
+    const isTerminal = !row.item.deleted && (isFinal(error) || failures >= MAX_FAILURES);
+    if (isTerminal)
       this.platform.report({ code: 'upload-failed', route: error.route, status: error.status });
-    return { ...row, failures, reason: error.message, state: givesUp ? 'failed' : 'pending' };
+    return { ...row, failures, reason: messageOf(error), state: isTerminal ? 'failed' : 'pending' };
   }
 }

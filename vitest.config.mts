@@ -1,5 +1,10 @@
-import { defineConfig } from 'vitest/config';
+import { defaultExclude, defineConfig } from 'vitest/config';
 
 export default defineConfig({
-  test: { include: ['**/*.test.ts'], testTimeout: 60_000, hookTimeout: 60_000 },
+  test: {
+    include: ['**/*.test.ts'],
+    exclude: [...defaultExclude, 'test/native/**'],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
 });

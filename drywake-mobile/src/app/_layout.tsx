@@ -62,7 +62,9 @@ export default function RootLayout(): ReactNode {
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
   const { platform } = useApp();
-  useEffect(() => platform.report({ code: 'screen-failed' }), [platform]);
+  useEffect(() => {
+    platform.report({ code: 'screen-failed' });
+  }, [platform]);
   return (
     <View className="flex-1 bg-page">
       <EmptyState

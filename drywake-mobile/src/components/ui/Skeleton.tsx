@@ -1,12 +1,22 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
+
+const PULSE_ANIMATION: CSSAnimationProperties = {
+  animationName: { from: { opacity: 1 }, to: { opacity: 0.5 } },
+  animationDuration: '1s',
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+};
 
 export function Skeleton(): ReactNode {
   return (
-    <View role="progressbar" aria-label="Loading" className="animate-pulse gap-3">
-      <View className="h-24 rounded-lg bg-line" />
-      <View className="h-24 rounded-lg bg-line" />
-      <View className="h-24 rounded-lg bg-line" />
-    </View>
+    <Animated.View role="progressbar" aria-label="Loading" style={PULSE_ANIMATION}>
+      <View className="gap-3">
+        <View className="h-24 rounded-lg bg-line" />
+        <View className="h-24 rounded-lg bg-line" />
+        <View className="h-24 rounded-lg bg-line" />
+      </View>
+    </Animated.View>
   );
 }

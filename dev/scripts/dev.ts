@@ -10,7 +10,8 @@ import { seedTestAccount } from '../server/seed.ts';
 import { TEST_ADDRESS } from '../server/testLogin.ts';
 import { EXPO_CLI, EXPO_ENVIRONMENT, ROOT } from './expo.ts';
 
-const { PORT = '3000', APP_PORT = '8081' } = process.env;
+const PORT = process.env.PORT ?? '3000';
+const APP_PORT = process.env.APP_PORT ?? '8081';
 const APP_ORIGINS = [`http://localhost:${APP_PORT}`, `http://127.0.0.1:${APP_PORT}`];
 
 function run(folder: string, args: string[], settings: object, stdio: StdioOptions): ChildProcess {

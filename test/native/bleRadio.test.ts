@@ -10,9 +10,8 @@ import {
   emitNotification,
   resetBleModule,
 } from './fakeBleModule.ts';
-
-// The library reads NativeModules.BlePlx on load, so it loads after fakeBleModule.
-const { BleErrorCode, BleManager } = jest.requireActual('react-native-ble-plx');
+// The library reads NativeModules.BlePlx on load, so this import must follow fakeBleModule.
+import { BleErrorCode, BleManager } from 'react-native-ble-plx';
 
 let clock, access, radio, onState;
 

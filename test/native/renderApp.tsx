@@ -24,7 +24,7 @@ export async function renderApp(phone, initialUrl = '/') {
   setupAllComponents();
   registerCSS(process.env.ANDROID_CSS, { inlineRem: 16 });
   const wrapper = ({ children }) => <AppContext value={phone.app}>{children}</AppContext>;
-  renderRouter('./drywake-mobile/src/app', { initialUrl, wrapper });
+  renderRouter('../drywake-mobile/src/app', { initialUrl, wrapper });
   await advanceTime(phone, 0);
 }
 

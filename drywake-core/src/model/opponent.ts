@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { idField, orNull, rangeField, textField } from './fields.ts';
 
 export const paceField = rangeField(60, 600, 'A pace is 1:00 to 10:00 per 500 m');
-export const powerField = rangeField(10, 1000, 'A power is 10 to 1000 W');
-export const opponentLabelField = textField('A label', 0, 20);
+const powerField = rangeField(10, 1000, 'A power is 10 to 1000 W');
+const opponentLabelField = textField('A label', 0, 20);
 
 const shared = z.object({
   ghostSessionId: orNull(idField),

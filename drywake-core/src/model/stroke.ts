@@ -11,12 +11,21 @@ export const bpmField = wholeField(0, 300);
 /** Wider than any machine, and narrow enough for the chunk format to hold exactly. */
 export const measureField = rangeField(0, 1_000_000);
 
-const forceCurveField = z
-  .custom<unknown[]>(
-    (points) => Array.isArray(points) && points.length <= MAX_CURVE_POINTS,
-    `Expected a list of at most ${MAX_CURVE_POINTS} points`,
-  )
-  .pipe(z.array(wholeField(-1_000_000, 1_000_000)));
+const MAX_FORCE_N = 1_000_000;
+
+/** One predicate for the array, because a zod schema per point would dominate the upload time. */
+function isForceCurve(value: unknown): boolean {
+  return (
+    Array.isArray(value) &&
+    value.length <= MAX_CURVE_POINTS &&
+    value.every((forceN) => Number.isInteger(forceN) && Math.abs(forceN) <= MAX_FORCE_N)
+  );
+}
+
+const forceCurveField = z.custom<number[]>(
+  isForceCurve,
+  `Expected an array of at most ${MAX_CURVE_POINTS} integers from -${MAX_FORCE_N} to ${MAX_FORCE_N}`,
+);
 
 export const strokeSchema = z.object({
   seq: wholeField(0, 2 ** 32),

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
-/** The content's column, for a list that scrolls by itself. */
-export const COLUMN = { width: '100%', maxWidth: 840, alignSelf: 'center' } as const;
+/** Centers the content and limits its width. */
+const COLUMN = { width: '100%', maxWidth: 840, alignSelf: 'center' } as const;
 export const GUTTER = { paddingHorizontal: 20, paddingBottom: 20 } as const;
 
 interface Props {

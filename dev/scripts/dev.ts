@@ -21,11 +21,13 @@ function run(folder: string, args: string[], settings: object, stdio: StdioOptio
   return child;
 }
 
-/** Gives the settings that tell the app where the server is. */
+/** Starts the mail catcher and the API. Returns the environment variables that hold the app's URLs. */
 async function startBackend(): Promise<object> {
-  const mail = await startMailCatcher(({ to, code }) =>
-    console.log(`Sign-in code for ${to}: ${code}`),
-  );
+  // Seeding consumes a sign-in code of its own, which is not printed.
+  let isSeeded = false;
+  const mail = await startMailCatcher(({ to, code }) => {
+    if (isSeeded) console.log(`Sign-in code for ${to}: ${code}`);
+  });
   const settings = {
     ...localEnvironment(DATABASE_URL, mail),
     PORT,
@@ -39,6 +41,7 @@ async function startBackend(): Promise<object> {
   const server = httpServer(apiUrl);
   await seedTestAccount(server.api, mail);
   mail.letters.length = 0;
+  isSeeded = true;
   console.log(`API:    ${apiUrl}  (test login: ${TEST_ADDRESS})`);
   console.log(`Panel:  ${apiUrl}/panel  (building it now)`);
   run('drywake-panel', [EXPO_CLI, 'export', '--platform', 'web'], {}, [

@@ -15,10 +15,8 @@ export default function SignInScreen(): ReactNode {
   const { confirm, toast } = useFeedback();
   const ownerless = useOwnerless();
   const offerToAttach = useTask(async () => {
-    const message = `This phone has ${ownerless} outside any account. You can also add them later, from the Logbook.`;
-    if (
-      !(await confirm({ title: 'Add them to your account?', message, yes: 'Add', no: 'Not now' }))
-    )
+    const message = `This phone has ${ownerless} outside any account. You can also decide later, in the Logbook.`;
+    if (!(await confirm({ title: 'Add to your account?', message, yes: 'Add', no: 'Not now' })))
       return;
     await sync.attach();
     toast('Added. The Logbook shows the upload');

@@ -50,12 +50,16 @@ function clippedTexts() {
   return [...new Set(clipped)];
 }
 
-export async function expectNothingClipped({ page }, size, label) {
-  await page.setViewportSize(SIZES[size]);
-  // Each measured box takes a frame to learn its size, and they nest three deep.
+async function resizeViewport(page, viewportSize) {
+  await page.setViewportSize(viewportSize);
+  // Each of the three nested `Measured` components needs a layout event and a render.
   await page.evaluate(async () => {
     for (let frame = 0; frame < 6; frame++) await new Promise(requestAnimationFrame);
   });
+}
+
+export async function expectNothingClipped({ page }, size, label) {
+  await resizeViewport(page, SIZES[size]);
   await expect
     .configure({ soft: true })
     .poll(() => page.evaluate(clippedTexts), { message: `${label}, ${size}`, timeout: 3000 })
@@ -65,7 +69,7 @@ export async function expectNothingClipped({ page }, size, label) {
 /** Holds a screen to the quality floor: no clipped text, and nothing that axe calls serious. */
 export async function inspect(visitor, name) {
   const { page } = visitor;
-  const before = page.viewportSize();
+  const originalViewportSize = page.viewportSize();
   if (await page.evaluate('!globalThis.axe')) await page.evaluate(axe.source);
   for (const [index, [size, colorScheme]] of VIEWS.entries()) {
     await page.emulateMedia({ colorScheme });
@@ -89,5 +93,5 @@ export async function inspect(visitor, name) {
     );
     expect.soft(serious, `${name}, ${colorScheme}`).toEqual([]);
   }
-  await page.setViewportSize(before);
+  await resizeViewport(page, originalViewportSize);
 }

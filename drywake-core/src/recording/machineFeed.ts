@@ -41,7 +41,7 @@ export class MachineFeed {
     let made: Position = { tMs: 0, distanceM: 0 };
     let unheard = false;
     if (reading.type === 'stroke' && (afresh || !last)) {
-      made = this.trail.leadOf(reading, this.derivedStrokes);
+      made = this.trail.getStrokeSpan(reading, this.derivedStrokes);
     } else if (last) {
       made = {
         tMs: reading.tMs - last.tMs,

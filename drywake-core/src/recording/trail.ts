@@ -1,3 +1,4 @@
+import { STOP_MS } from '../analysis/pace.ts';
 import type { MachineStroke } from '../machines/driver.ts';
 import type { Position } from '../model/stroke.ts';
 
@@ -25,17 +26,19 @@ export class Trail {
     if (this.marks.length > KEPT) this.marks.shift();
   }
 
-  /** The time and metres from where a stroke began to its record, which is not yet on the trail. */
-  leadOf(stroke: MachineStroke, derived: boolean): Position {
-    const beganMs = stroke.tMs - stroke.strokeTimeMs;
+  /** Returns the time and distance from the start of `stroke` to its record. Call it before `add(stroke)`. */
+  getStrokeSpan(stroke: MachineStroke, isDerived: boolean): Position {
+    const startMs = stroke.tMs - stroke.strokeTimeMs;
+    // Without `rateSpm`, the duration of a derived stroke is unknown and can be as long as STOP_MS.
+    const earliestStartMs = stroke.rateSpm === null ? stroke.tMs - STOP_MS : startMs;
     const standstill = this.marks.filter((mark) => mark.still).at(-1);
-    const began =
-      derived && standstill && standstill.tMs >= beganMs - COUNTER_DELAY_MS
-        ? { tMs: Math.min(beganMs, standstill.tMs), distanceM: standstill.distanceM }
-        : { tMs: beganMs, distanceM: this.distanceAt(beganMs, stroke) };
+    const start =
+      isDerived && standstill && standstill.tMs >= earliestStartMs - COUNTER_DELAY_MS
+        ? { tMs: Math.min(startMs, standstill.tMs), distanceM: standstill.distanceM }
+        : { tMs: startMs, distanceM: this.distanceAt(startMs, stroke) };
     return {
-      tMs: stroke.tMs - began.tMs,
-      distanceM: Math.max(0, stroke.distanceM - began.distanceM),
+      tMs: stroke.tMs - start.tMs,
+      distanceM: Math.max(0, stroke.distanceM - start.distanceM),
     };
   }
 

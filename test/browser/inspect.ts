@@ -66,8 +66,8 @@ export async function expectNothingClipped({ page }, size, label) {
     .toEqual([]);
 }
 
-/** Holds a screen to the quality floor: no clipped text, and nothing that axe calls serious. */
-export async function inspect(visitor, name) {
+/** Asserts that the current screen has no clipped text and no serious or critical axe violation. */
+export async function inspectScreen(visitor, name) {
   const { page } = visitor;
   const originalViewportSize = page.viewportSize();
   if (await page.evaluate('!globalThis.axe')) await page.evaluate(axe.source);

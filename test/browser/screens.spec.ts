@@ -3,7 +3,7 @@ import { sampleSession } from 'dev/server/sampleSession';
 import { expandSteps, METRIC_KEYS } from 'drywake-core';
 import { block, rest, work, workoutOf } from '../support/workouts.ts';
 import { test } from './fixtures.ts';
-import { expectNothingClipped, inspect, SIZES } from './inspect.ts';
+import { expectNothingClipped, inspectScreen, SIZES } from './inspect.ts';
 
 const LONG_NAME = 'Wednesday threshold pyramid with floats';
 const INTERVALS = block(
@@ -33,7 +33,7 @@ test('legibility: every metric and tile count fits, at 4:06:45 and 42,195 m', as
   await app.skip(14_805_100);
   await expect(app.tile('time')).toHaveText('4:06:45');
   await expect(app.tile('distance')).toHaveText('42,195');
-  await inspect(app, 'live-marathon');
+  await inspectScreen(app, 'live-marathon');
   for (const [from, count] of [
     [0, 4],
     [4, 5],
@@ -53,10 +53,10 @@ test('legibility: every metric and tile count fits, at 4:06:45 and 42,195 m', as
 });
 
 test('screens: a fresh install', async ({ app }) => {
-  await inspect(app, 'train-empty');
+  await inspectScreen(app, 'train-empty');
   for (const tab of ['Workouts', 'Logbook', 'Profile']) {
     await app.tab(tab);
-    await inspect(app, `${tab.toLowerCase()}-empty`);
+    await inspectScreen(app, `${tab.toLowerCase()}-empty`);
   }
   for (const [name, row] of Object.entries({
     paddler: /About you/,
@@ -65,35 +65,35 @@ test('screens: a fresh install', async ({ app }) => {
     layouts: /Tile layouts/,
   })) {
     await app.tap(row);
-    await inspect(app, name);
+    await inspectScreen(app, name);
     if (name !== 'layouts') await app.tap('Back');
   }
   await app.tap('Edit Endurance');
-  await inspect(app, 'layout');
+  await inspectScreen(app, 'layout');
   await app.page.goto(`${app.site.appUrl}/nowhere`);
   await app.button('Go back').waitFor();
-  await inspect(app, 'not-found');
+  await inspectScreen(app, 'not-found');
   await app.tap('Go back');
   await app.tap(/Join a race/);
-  await inspect(app, 'join-signed-out');
+  await inspectScreen(app, 'join-signed-out');
   await app.tap('Sign in');
   await app.tap('Send code');
-  await inspect(app, 'sign-in');
+  await inspectScreen(app, 'sign-in');
   await app.fill('E-mail address', `${crypto.randomUUID()}@drywake.test`);
   await app.tap('Send code');
   await app.fill('Code', '12345');
   await app.tap('Sign in');
-  await inspect(app, 'sign-in-code');
+  await inspectScreen(app, 'sign-in-code');
 });
 
 test('screens: devices and a session', async ({ app }) => {
   await app.simulate(({ radio }) => radio.setState('denied'));
   await app.tap(/Ergometer/);
-  await inspect(app, 'connect-denied');
+  await inspectScreen(app, 'connect-denied');
   await app.simulate(({ radio }) => radio.setState('ready'));
   await app.tap(/KF204417/);
   await app.role('progressbar', 'Set-up').waitFor();
-  await inspect(app, 'connect');
+  await inspectScreen(app, 'connect');
   await expect
     .poll(() => app.skip(5000).then(() => app.button(/KF204417.*Connected/).count()), {
       intervals: [50],
@@ -101,67 +101,67 @@ test('screens: devices and a session', async ({ app }) => {
     .toBe(1);
   await app.tap('Done');
   await app.pair('Reference kayak', 'Chest strap');
-  await inspect(app, 'train');
+  await inspectScreen(app, 'train');
   await app.start();
   await app.skip(420_000);
   for (const name of ['live', 'live-balance', 'live-trend']) {
-    await inspect(app, name);
+    await inspectScreen(app, name);
     await app.tap('Next chart');
   }
   await app.all('tile-power').click({ delay: 900 });
-  await inspect(app, 'live-metrics');
+  await inspectScreen(app, 'live-metrics');
   await app.tap('Close');
   await app.tap('Pause');
-  await inspect(app, 'live-paused');
+  await inspectScreen(app, 'live-paused');
   await app.tap('Resume');
   await app.simulate(
     (world) => ((world.diskFull = true), world.clock.skip(3000), world.radio.setState('off')),
   );
-  await inspect(app, 'live-failing');
+  await inspectScreen(app, 'live-failing');
   await app.simulate((world) => void (world.diskFull = false));
   await app.finish();
-  await inspect(app, 'summary');
+  await inspectScreen(app, 'summary');
   await app.tap('Save');
   await app.tab('Profile');
   await app.tap(/Paired devices/);
-  await inspect(app, 'devices');
+  await inspectScreen(app, 'devices');
   await app.tap(/Reference kayak/);
-  await inspect(app, 'device');
+  await inspectScreen(app, 'device');
 });
 
 test('screens: workouts and opponents', async ({ app }) => {
   await app.addWorkout(LONG_NAME, block(2, INTERVALS, work('strokes', 200)));
   await app.sitDown({}, 'Chest strap');
   await app.tab('Workouts');
-  await inspect(app, 'workouts');
+  await inspectScreen(app, 'workouts');
   await app.tap(/^Wednesday/);
   await app.fill('Metres', '1,000');
-  await inspect(app, 'workout');
+  await inspectScreen(app, 'workout');
   await app.tap('Back');
-  await inspect(app, 'dialog');
+  await inspectScreen(app, 'dialog');
   await app.answer('Discard');
   await app.tab('Train');
   await app.choose(/Pick workout/);
   await app.choose(/^Wednesday/);
   await app.start();
-  await inspect(app, 'live-workout');
+  await inspectScreen(app, 'live-workout');
   await app.simulate(({ radio }) => radio.setState('locationOff'));
-  await inspect(app, 'live-workout-banner');
+  await inspectScreen(app, 'live-workout-banner');
   await app.simulate(({ radio }) => radio.setState('ready'));
   await app.tap('Finish');
   await app.tap(/Virtual opponent/);
   await app.fill('Label', 'Last season’s best');
-  await inspect(app, 'opponent');
+  await inspectScreen(app, 'opponent');
   await app.start();
   await app.skip(400_000);
-  await inspect(app, 'live-opponent');
+  await inspectScreen(app, 'live-opponent');
 });
 
 test('screens: the logbook and a race', async ({ app, site }) => {
   const [account, rival] = [await busyAccount(site), await site.account()];
   await app.pair('Reference kayak');
   await app.signIn(account.email);
-  await inspect(app, 'profile');
+  await inspectScreen(app, 'profile');
   await app.tab('Train');
   const startMs = site.now() + 300_000;
   const { code } = await rival.createRace({
@@ -175,20 +175,20 @@ test('screens: the logbook and a race', async ({ app, site }) => {
   await app.fill('Race code', code);
   await app.tap('Find race');
   await app.button('Join').waitFor();
-  await inspect(app, 'join');
+  await inspectScreen(app, 'join');
   await app.tap('Join');
   for (const [name, testId, thenMs] of [
     ['lobby', 'countdown', 20_000],
     ['live-race', 'lane', 110_000],
   ]) {
     await app.all(testId).waitFor();
-    await inspect(app, name);
+    await inspectScreen(app, name);
     const ms = startMs + thenMs - site.now();
     for (const clock of [site, app]) await clock.skip(ms);
   }
   await rival.sendLateResult(code, { distanceM: 300, tMs: 101_300 });
   await expect(app.text('late result')).toBeVisible();
-  await inspect(app, 'results');
+  await inspectScreen(app, 'results');
 
   const refusal = {
     status: 413,
@@ -202,14 +202,14 @@ test('screens: the logbook and a race', async ({ app, site }) => {
   await expect(app.all('session').filter({ hasText: code })).toContainText(
     /Failed.*Larger than 48 MB/,
   );
-  await inspect(app, 'logbook');
+  await inspectScreen(app, 'logbook');
   await app.tap(/^Wednesday/);
   await app.all('cursor').waitFor();
-  await inspect(app, 'session');
+  await inspectScreen(app, 'session');
   for (const part of ['Charts', 'Splits', 'Strokes']) {
     await app.choose(part);
     await app.role('radio', part).evaluate((element) => element.scrollIntoView());
-    await inspect(app, `session-${part.toLowerCase()}`);
+    await inspectScreen(app, `session-${part.toLowerCase()}`);
   }
 });
 
@@ -217,31 +217,31 @@ test('screens: the panel', async ({ visitor, site }) => {
   const account = await busyAccount(site);
   const panel = await (await visitor()).openPanel(account.email);
   await panel.all('totals').waitFor();
-  await inspect(panel, 'panel-logbook');
+  await inspectScreen(panel, 'panel-logbook');
   const requested = new Promise((hold) => panel.page.route('**/sessions/*', hold, { times: 1 }));
   await panel.tap(/^Wednesday/);
-  await inspect(panel, 'panel-loading');
+  await inspectScreen(panel, 'panel-loading');
   await (await requested).abort();
   await panel.button('Try again').waitFor();
-  await inspect(panel, 'panel-failing');
+  await inspectScreen(panel, 'panel-failing');
   await panel.tap('Try again');
   await panel.all('cursor').waitFor();
-  await inspect(panel, 'panel-session');
+  await inspectScreen(panel, 'panel-session');
   await panel.tap('Back');
   await panel.tab('Races');
-  await inspect(panel, 'panel-races-empty');
+  await inspectScreen(panel, 'panel-races-empty');
   await panel.tap('New race');
   await panel.fill('Title', LONG_NAME);
   await panel.fill('Date', '2090-05-01');
-  await inspect(panel, 'panel-new-race');
+  await inspectScreen(panel, 'panel-new-race');
   await panel.tap('Create race');
   await account.joinRace(await panel.all('race-code').textContent());
   await panel.all('entrant').waitFor();
-  await inspect(panel, 'panel-race');
+  await inspectScreen(panel, 'panel-race');
   await panel.tap('Back');
-  await inspect(panel, 'panel-races');
+  await inspectScreen(panel, 'panel-races');
   await panel.tab('Account');
-  await inspect(panel, 'panel-account');
+  await inspectScreen(panel, 'panel-account');
   await panel.tap('Sign out');
-  await inspect(panel, 'panel-sign-in');
+  await inspectScreen(panel, 'panel-sign-in');
 });

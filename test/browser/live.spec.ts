@@ -200,3 +200,12 @@ test('the metric sheet stays open when the device rotates', async ({ app }) => {
   await expect.poll(async () => (await app.all('phase').boundingBox()).x).toBeGreaterThan(500);
   await expect(app.heading('Show on this tile')).toBeVisible();
 });
+
+test('the chart page stays selected when the window grows to tablet size', async ({ app }) => {
+  await app.sitDown();
+  await app.start();
+  await app.tap('Next chart');
+  await app.page.setViewportSize({ width: 800, height: 1280 });
+  await app.text('Trend').waitFor();
+  await expect(app.text('Power balance')).toBeVisible();
+});

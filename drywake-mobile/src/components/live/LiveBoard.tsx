@@ -24,6 +24,8 @@ export function LiveBoard({ width, height }: Size): ReactNode {
   const [editedTileIndex, setEditedTileIndex] = useState<number | null>(null);
   const isWide = width > height;
   const isTablet = Math.min(width, height) >= TABLET_DP;
+  const isChartVisible = isTablet || !(hasRadioError || hasStorageError);
+  const tabletChartLayout = isWide ? 'stacked' : 'sideBySide';
 
   return (
     <View className={`flex-1 gap-2 ${isWide ? 'flex-row' : ''}`}>
@@ -38,8 +40,7 @@ export function LiveBoard({ width, height }: Size): ReactNode {
         )}
         <RadioBanner brief />
         <StorageBanner brief />
-        {isTablet && <ChartDeck spread={isWide ? 'stacked' : 'sideBySide'} />}
-        {!isTablet && !hasRadioError && !hasStorageError && <ChartDeck spread="one" />}
+        {isChartVisible && <ChartDeck spread={isTablet ? tabletChartLayout : 'one'} />}
         <View className="mt-auto">
           <LiveControls />
         </View>

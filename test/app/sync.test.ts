@@ -67,6 +67,15 @@ test('failures in the first half minute online are retried quickly and not count
   expect(phone.rows()[0].state).toBe('synced');
 });
 
+test('the failure reason omits the field prefix of the API message', async () => {
+  const [server, phone] = await phones(1);
+  const error = new ApiError('POST /sessions', 413, 'body: Larger than 48 MB');
+  server.network = (routeName, sendRequest) =>
+    routeName === 'pushSession' ? Promise.reject(error) : sendRequest();
+  await phone.record(10_000);
+  expect(phone.rows()[0].reason).toBe('Larger than 48 MB');
+});
+
 test('a 4xx fails at once with its reason, and a 401 signs out and leaves the session pending', async () => {
   const [server, phone] = await phones(1);
   server.network = failing('pushSession', 413);
